@@ -51,6 +51,11 @@ export interface CrmClient {
    * `stale_row_version`, `not_found` or `owner_not_allowed`.
    */
   commitChange(accessToken: string, change: CaseChange): Promise<CommitResult>;
+  /**
+   * Converts a webhook body to events, without I/O. A truncated or unknown
+   * payload yields none; a malformed one throws `invalid_request`.
+   */
+  parseEvent(body: unknown): CrmEvent[];
   close(): Promise<void>;
 }
 
@@ -62,7 +67,7 @@ export interface Page<Item> {
 }
 
 export interface CasePage extends Page<Case> {
-  /** On the first page only. */
+  /** On the first page only, and absent if the CRM cannot count the matches. */
   totalCount?: number;
 }
 
@@ -150,3 +155,35 @@ export type CommitResult =
   | { outcome: 'committed'; case: CaseDetail | null }
   /** An entry with this id exists; nothing was changed. */
   | { outcome: 'duplicate' };
+
+/** What an event changed. `kind` uses the names of `NoticeEvent`. */
+export type CrmEventChange =
+  /** `previousOwnerId` is null if the case was unassigned or is new. */
+  | { kind: 'assigned'; previousOwnerId: string | null }
+  | { kind: 'stageChanged'; oldValue: Stage; newValue: Stage }
+  | { kind: 'statusChanged'; oldValue: CaseStatus; newValue: CaseStatus }
+  | { kind: 'documentAdded'; category: string }
+  | { kind: 'noteAdded' };
+
+export interface CrmEventContext {
+  /**
+   * Equal for every delivery of one change. For a change made through
+   * `commitChange` it is `entry.id`, in lower case. It is not always a UUID.
+   */
+  sourceId: string;
+  caseId: string;
+  caseReference: string;
+  caseTitle: string;
+  /** The case's owner after the change; null if the case is unassigned. */
+  ownerId: string | null;
+  ownerName: string | null;
+  actorId: string;
+  actorName: string | null;
+}
+
+/**
+ * A change that the CRM reports, whether made there or through `commitChange`.
+ * An update yields one event per changed field, all with the same `sourceId`:
+ * an approval yields both `stageChanged` and `statusChanged`.
+ */
+export type CrmEvent = CrmEventContext & CrmEventChange;
