@@ -1,0 +1,34 @@
+import type { Tone } from '../../theme';
+import type { CaseStatus, Stage } from '../../types/api';
+import type { IconName } from '../ui';
+
+interface Appearance {
+  icon: IconName;
+  tone: Tone;
+}
+
+/** In process order. */
+export const STAGES: readonly Stage[] = [
+  'Intake',
+  'Review',
+  'Inspection',
+  'Decision',
+  'Closed',
+];
+
+export const STAGE_APPEARANCE: Record<Stage, Appearance> = {
+  Intake: { icon: 'file-tray-outline', tone: 'stageIntake' },
+  Review: { icon: 'reader-outline', tone: 'stageReview' },
+  Inspection: { icon: 'search', tone: 'stageInspection' },
+  Decision: { icon: 'ribbon-outline', tone: 'stageDecision' },
+  Closed: { icon: 'lock-closed-outline', tone: 'stageClosed' },
+};
+
+export const STATUS_APPEARANCE: Record<CaseStatus, Appearance> = {
+  Open: { icon: 'radio-button-on', tone: 'success' },
+  OnHold: { icon: 'pause-circle', tone: 'warning' },
+  AwaitingApplicant: { icon: 'hourglass', tone: 'warning' },
+  Approved: { icon: 'checkmark-circle', tone: 'success' },
+  Rejected: { icon: 'close-circle', tone: 'danger' },
+  Withdrawn: { icon: 'remove-circle', tone: 'neutral' },
+};

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Button, type ButtonAction } from './Button';
+import { IconMessage, type IconMessageProps } from './IconMessage';
+
+interface EmptyStateProps extends IconMessageProps {
+  action?: ButtonAction;
+}
+
+/** Centres itself in the free space of a `ScrollBody` or a list. */
+export const EmptyState = ({
+  action,
+  ...messageProps
+}: EmptyStateProps): ReactElement => (
+  <View style={styles.container}>
+    <IconMessage iconSize={88} {...messageProps} />
+    {action && <Button variant="soft" style={styles.action} {...action} />}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  action: { minWidth: 180, maxWidth: '100%' },
+});
