@@ -44,7 +44,11 @@ export const listCasesSchema = {
     stage: Type.Optional(Type.Array(createRef(Stage), { maxItems: 10 })),
     status: Type.Optional(Type.Array(createRef(CaseStatus), { maxItems: 10 })),
     ownerId: Type.Optional(Id),
-    overdue: Type.Optional(Type.Boolean()),
+    overdue: Type.Optional(
+      Type.Boolean({
+        description: 'True keeps only overdue cases; false is no filter.',
+      }),
+    ),
     dueFrom: Type.Optional(DateTime),
     dueTo: Type.Optional(DateTime),
     closedFrom: Type.Optional(DateTime),

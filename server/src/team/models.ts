@@ -29,7 +29,9 @@ export const Dashboard = Type.Object(
       description: 'Cases closed since `closedFrom`.',
     }),
     closedFrom: DateTime,
-    workload: Type.Array(createRef(TeamMember)),
+    workload: Type.Array(createRef(TeamMember), {
+      description: 'Most loaded first.',
+    }),
   },
   { $id: 'Dashboard' },
 );
