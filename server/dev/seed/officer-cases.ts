@@ -1,0 +1,170 @@
+import {
+  addDocument,
+  addNote,
+  assignOwner,
+  type CaseScript,
+  setStage,
+  setStatus,
+} from './case-script.ts';
+import { TEAMS, USERS } from './users.ts';
+
+const { leila, daniel, omar, grace } = USERS;
+
+const TEXTS = {
+  expiredCertificate:
+    'Fire certificate expired in November. The manager will have the new one at reception.',
+  campAccess:
+    'No signal past the salt works. The last 3 km are sand, so take the four-wheel drive.',
+  vesselSurvey:
+    'Asked for the trade licence and the survey of the second boat.',
+  recommendation: 'All six rooms meet the standard. I recommend approval.',
+  cottageVisit: 'Smoke alarms tested on both floors. Guest register in order.',
+  arabicVisit:
+    'تمت زيارة الموقع صباح اليوم. مخارج الطوارئ واضحة، وسجل النزلاء محدّث.',
+  phasedOpening:
+    'The applicant plans to open in three phases:\n1. East wing, 48 rooms\n2. Conference centre\n3. Spa and roof terrace\n\nEach phase needs its own visit.',
+};
+
+/** The cases at the top of the `officer` account's list, and those that stress a layout. */
+export const OFFICER_CASES: CaseScript[] = [
+  {
+    reference: 'TL-2026-04817',
+    title: 'Harbourview Hotel renewal',
+    applicantName: 'Harbourview Hospitality Ltd',
+    licenceType: 'Hotel',
+    premisesAddress: '14 Marina Parade, Port Alder',
+    teamId: TEAMS.coastal.id,
+    submittedDaysAgo: 30,
+    dueInDays: -3,
+    events: [
+      [30, '09:12', omar, addDocument('Trade licence')],
+      [30, '09:14', omar, addDocument('Floor plan')],
+      [29, '08:45', omar, assignOwner(leila)],
+      [4, '09:48', leila, addDocument('Insurance certificate')],
+      [4, '09:55', leila, addDocument('Site photo', 'Pool signage.png')],
+      [4, '09:56', leila, addDocument('Site photo', 'Rear fire exit.png')],
+      [4, '10:05', leila, setStage('Review')],
+      [1, '16:20', omar, addNote(TEXTS.expiredCertificate)],
+    ],
+  },
+  {
+    reference: 'TL-2026-04902',
+    title: 'Red Dunes Camp new licence',
+    applicantName: 'Red Dunes Outdoor Co.',
+    licenceType: 'Campsite',
+    premisesAddress: 'Km 42, Old Salt Road',
+    teamId: TEAMS.coastal.id,
+    submittedDaysAgo: 30,
+    dueInDays: 0,
+    events: [
+      [30, '11:30', omar, addDocument('Trade licence')],
+      [28, '09:05', omar, assignOwner(leila)],
+      [23, '14:10', leila, setStage('Review')],
+      [18, '10:22', leila, addDocument('Insurance certificate')],
+      [17, '15:40', leila, addDocument('Fire safety certificate')],
+      [17, '15:44', leila, addDocument('Site photo', 'Guest tent.png')],
+      [9, '09:30', leila, setStage('Inspection', 'Paperwork is complete.')],
+      [2, '13:15', leila, addNote(TEXTS.campAccess)],
+    ],
+  },
+  {
+    reference: 'TL-2026-04955',
+    title: 'Blue Heron Boat Tours renewal',
+    applicantName: 'Blue Heron Marine Ltd',
+    licenceType: 'Tour operator',
+    premisesAddress: 'Pier 3, Fishermen’s Quay',
+    teamId: TEAMS.coastal.id,
+    submittedDaysAgo: 21,
+    dueInDays: 4,
+    events: [
+      [20, '10:02', omar, assignOwner(leila)],
+      [8, '11:35', leila, addDocument('Correspondence')],
+      [8, '11:40', leila, setStatus('AwaitingApplicant', TEXTS.vesselSurvey)],
+    ],
+  },
+  {
+    reference: 'TL-2026-04871',
+    title: 'Fig Tree House change of owner',
+    applicantName: 'Fig Tree Hospitality',
+    licenceType: 'Guest house',
+    premisesAddress: '7 Chapel Lane, Upper Town',
+    teamId: TEAMS.coastal.id,
+    submittedDaysAgo: 30,
+    dueInDays: 6,
+    events: [
+      [30, '10:20', omar, addDocument('Trade licence')],
+      [29, '09:00', omar, assignOwner(daniel)],
+      [25, '12:15', daniel, setStage('Review')],
+      [24, '10:58', daniel, setStatus('OnHold', 'The sale is not final yet.')],
+      [16, '09:25', daniel, setStatus('Open', 'Deed of sale received.')],
+      [16, '09:31', daniel, addDocument('Insurance certificate')],
+      [16, '09:32', daniel, addDocument('Fire safety certificate')],
+      [15, '14:00', daniel, setStage('Inspection')],
+      [10, '08:50', omar, assignOwner(leila)],
+      [2, '15:10', leila, addDocument('Site photo', 'Front entrance.png')],
+      [2, '15:11', leila, addDocument('Site photo', 'Rear fire exit.png')],
+      [2, '15:12', leila, addDocument('Floor plan')],
+      [2, '15:13', leila, addDocument('Inspection report')],
+      [1, '11:02', leila, setStage('Decision', TEXTS.recommendation)],
+    ],
+  },
+  {
+    reference: 'TL-2026-04633',
+    title: 'Saltmarsh Cottage new licence',
+    applicantName: 'Saltmarsh Stays',
+    licenceType: 'Holiday home',
+    premisesAddress: '2 Estuary Walk, Saltmarsh',
+    teamId: TEAMS.coastal.id,
+    submittedDaysAgo: 30,
+    dueInDays: 12,
+    events: [
+      [30, '09:40', omar, addDocument('Trade licence')],
+      [30, '09:41', omar, addDocument('Floor plan')],
+      [29, '10:15', omar, assignOwner(leila)],
+      [24, '11:20', leila, setStage('Review')],
+      [22, '14:05', leila, addDocument('Insurance certificate')],
+      [22, '14:06', leila, addDocument('Fire safety certificate')],
+      [18, '09:45', leila, setStage('Inspection')],
+      [3, '15:43', leila, addDocument('Site photo', 'Front entrance.png')],
+      [3, '15:44', leila, addDocument('Site photo', 'Rear fire exit.png')],
+      [3, '15:45', leila, addDocument('Inspection report')],
+      [3, '15:46', leila, addNote(TEXTS.cottageVisit, '11:10')],
+      [3, '15:47', leila, setStage('Decision')],
+      [2, '14:02', grace, setStatus('Approved')],
+    ],
+  },
+  {
+    reference: 'TL-2026-04929',
+    title: "Sailor's Rest Guest House renewal",
+    applicantName: "O'Connell & Al-Sa'di Partners",
+    licenceType: 'Guest house',
+    premisesAddress: "22 St Brendan's Road, Old Town",
+    teamId: TEAMS.coastal.id,
+    submittedDaysAgo: 25,
+    dueInDays: 7,
+    events: [
+      [24, '09:10', omar, assignOwner(leila)],
+      [19, '10:30', leila, addDocument('Trade licence')],
+      [19, '10:35', leila, setStage('Review')],
+      [5, '17:52', leila, addNote(TEXTS.arabicVisit, '09:20')],
+    ],
+  },
+  {
+    reference: 'TL-2026-04968',
+    title:
+      'The Royal Esplanade Grand Hotel, Conference Centre and Thalassotherapy Spa extension of premises and change of classification',
+    applicantName:
+      'Royal Esplanade International Hospitality and Leisure Management Holdings (Port Alder) Limited',
+    licenceType: 'Resort and conference hotel',
+    premisesAddress: 'East Wing, 112-148 Queen Adelaide Esplanade, Port Alder',
+    teamId: TEAMS.coastal.id,
+    submittedDaysAgo: 18,
+    dueInDays: 16,
+    events: [
+      [17, '09:30', omar, assignOwner(USERS.alexandra)],
+      [15, '11:05', USERS.alexandra, addDocument('Trade licence')],
+      [14, '16:12', USERS.alexandra, addNote(TEXTS.phasedOpening)],
+      [6, '08:40', omar, assignOwner(leila)],
+    ],
+  },
+];
