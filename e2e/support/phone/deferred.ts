@@ -1,0 +1,12 @@
+export interface Deferred {
+  promise: Promise<void>;
+  resolve(): void;
+}
+
+export function createDeferred(): Deferred {
+  let resolve!: () => void;
+  const promise = new Promise<void>(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
