@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import type { PermissionStatus } from '../../../src/services/permissions';
+import type { PreviewDevice } from '../services/device';
+import { useObservable } from '../useObservable';
+import { Section } from './Section';
+import { SelectField } from './SelectField';
+import { SwitchField } from './SwitchField';
+
+const PERMISSION_LABELS: Record<PermissionStatus, string> = {
+  undetermined: 'Not asked yet',
+  granted: 'Allowed',
+  denied: 'Denied',
+};
+
+interface DeviceSectionProps {
+  device: PreviewDevice;
+  onRestart(): void;
+}
+
+export const DeviceSection = ({
+  device,
+  onRestart,
+}: DeviceSectionProps): ReactElement => {
+  const pushPermission = useObservable(device.push.permission);
+  const cameraPermission = useObservable(device.cameraPermission);
+
+  return (
+    <Section icon="phone-portrait-outline" title="Phone">
+      <SwitchField label="Airplane mode" setting={device.isAirplaneMode} />
+      <SwitchField label="App in foreground" setting={device.isForeground} />
+      <SelectField
+        label="Push permission"
+        value={pushPermission}
+        optionLabels={PERMISSION_LABELS}
+        onChange={device.push.permission.setValue}
+      />
+      <SelectField
+        label="Camera permission"
+        value={cameraPermission}
+        optionLabels={PERMISSION_LABELS}
+        onChange={device.cameraPermission.setValue}
+      />
+      <button onClick={onRestart}>Restart app</button>
+    </Section>
+  );
+};

@@ -1,0 +1,3 @@
+import { createControlClient } from '../../../server/dev/control/client';
+
+export const crm = createControlClient('/crm');

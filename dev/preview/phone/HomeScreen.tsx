@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import type { PushMessage } from '../../../src/types/api';
+import { NOTICE_LABELS } from '../noticeLabels';
+import type { PreviewDevice } from '../services/device';
+import { useObservable } from '../useObservable';
+import { CurrentTime } from './CurrentTime';
+
+interface HomeScreenProps {
+  device: PreviewDevice;
+}
+
+/** Covers the app while it is in the background. */
+export const HomeScreen = ({ device }: HomeScreenProps): ReactElement => {
+  const notices = useObservable(device.push.displayedNotices);
+
+  function openApp(): void {
+    device.isForeground.setValue(true);
+  }
+
+  function openNotice(notice: PushMessage): void {
+    openApp();
+    device.push.tapNotice(notice);
+  }
+
+  return (
+    <div className="home-screen">
+      <CurrentTime />
+      <div className="notices">
+        {[...notices].reverse().map(notice => (
+          <button key={notice.noticeId} onClick={() => openNotice(notice)}>
+            <img src="/logo.svg" alt="" />
+            <strong>{NOTICE_LABELS[notice.event]}</strong>
+            {notice.reference}
+          </button>
+        ))}
+      </div>
+      <button className="app-icon" aria-label="Open Placard" onClick={openApp}>
+        <img src="/logo.svg" alt="" />
+        Placard
+      </button>
+    </div>
+  );
+};
