@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useRuntime } from '../context/RuntimeContext';
+import { UserSessionContext } from '../context/UserSessionContext';
+import { renderScreenLayout } from './renderScreenLayout';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export const SignedInNavigator = (): ReactElement | null => {
+  const userSession = useRuntime().session.getUserSession();
+  if (!userSession) {
+    return null;
+  }
+
+  return (
+    <UserSessionContext value={userSession}>
+      <QueryClientProvider client={userSession.queryClient}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={renderScreenLayout}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Navigator>
+      </QueryClientProvider>
+    </UserSessionContext>
+  );
+};

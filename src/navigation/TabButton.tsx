@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '../components/ui';
+import { useTheme } from '../context/ThemeContext';
+import { layout, spacing } from '../theme';
+import type { TabParamList } from './routes';
+
+const MAX_BADGE_COUNT = 99;
+
+const ICONS = {
+  MyCases: 'briefcase',
+  TeamQueue: 'people',
+  Dashboard: 'stats-chart',
+  Notifications: 'notifications',
+  Settings: 'settings',
+} as const;
+
+interface TabButtonProps {
+  name: keyof TabParamList;
+  isSelected: boolean;
+  badgeCount: number;
+  onPress(): void;
+}
+
+export const TabButton = ({
+  name,
+  isSelected,
+  badgeCount,
+  onPress,
+}: TabButtonProps): ReactElement => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const title = t(`tabs.${name}`);
+  const color = isSelected ? 'primary' : 'textMuted';
+  const badgeKey =
+    name === 'Settings' ? 'tabs.attentionBadge' : 'tabs.unreadBadge';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={
+        badgeCount > 0 ? t(badgeKey, { title, count: badgeCount }) : title
+      }
+      // Five labels cannot grow to 200%; as with system tab bars, a long press enlarges one.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View>
+        <Icon
+          name={isSelected ? ICONS[name] : `${ICONS[name]}-outline`}
+          size={25}
+          color={color}
+        />
+        {badgeCount > 0 && (
+          <View style={[styles.badge, { backgroundColor: colors.danger }]}>
+            <Text
+              weight="bold"
+              color="onPrimary"
+              allowFontScaling={false}
+              style={styles.label}
+            >
+              {Math.min(badgeCount, MAX_BADGE_COUNT)}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        weight={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: spacing.sm,
+  },
+  label: { fontSize: 11, lineHeight: 14 },
+  badge: {
+    position: 'absolute',
+    top: -4,
+    end: -10,
+    minWidth: 18,
+    height: 18,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: layout.pillRadius,
+  },
+});
