@@ -45,7 +45,7 @@ export const ERROR_RESPONSES = {
   '5xx': createRef(ErrorResponse),
 };
 
-interface ErrorDetails {
+interface ErrorDetails extends ErrorOptions {
   missingCategories?: string[];
   /** Sent as the `Retry-After` header. */
   retryAfterSeconds?: number;
@@ -58,9 +58,13 @@ export class HttpError extends Error {
   readonly details: ErrorDetails;
 
   constructor(code: ErrorCode, message: string, details: ErrorDetails = {}) {
-    super(message);
+    super(message, details);
     this.code = code;
     this.statusCode = STATUS_BY_CODE[code];
     this.details = details;
   }
+}
+
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof HttpError && error.code === 'unauthorized';
 }

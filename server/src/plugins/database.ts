@@ -1,0 +1,34 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import fastifyPlugin from 'fastify-plugin';
+import pg from 'pg';
+import type { Database } from '../db/database.ts';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    db: Database;
+  }
+}
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 10_000;
+
+export const databasePlugin = fastifyPlugin(async app => {
+  const pool = new pg.Pool({
+    connectionString: app.config.databaseUrl,
+    max: app.config.databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    keepAlive: true,
+  });
+
+  // An `error` event without a listener ends the process. The pool emits it
+  // for idle connections only; a checked-out connection emits its own.
+  const logConnectionError = (error: Error): void => {
+    app.log.warn({ err: error }, 'Database connection lost');
+  };
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+
+  app.decorate('db', drizzle(pool));
+  app.addHook('onClose', () => pool.end());
+});
