@@ -8,7 +8,7 @@ export interface NewUser {
   displayName?: string;
 }
 
-/** Defaults to an Open case at Intake, with a unique reference and no timeline or documents. */
+/** Defaults to an unassigned Open case at Intake, with a unique reference and no due date, timeline or documents. */
 export interface NewCase extends Partial<
   Omit<Case, 'id' | 'ownerName' | 'rowVersion'>
 > {
@@ -17,6 +17,8 @@ export interface NewCase extends Partial<
   documentCategories?: string[];
   /** Adds one note per element. */
   notes?: string[];
+  /** Creates the case as this user would in the CRM itself, which triggers the webhook. */
+  actorId?: string;
 }
 
 /** A change that `actorId` makes in the CRM itself. It triggers the webhook. */
@@ -32,6 +34,7 @@ export interface OfficeChange {
 
 export type FaultEffect =
   | { kind: 'status'; statusCode: number; retryAfterSeconds?: number }
+  /** Waits, then executes the request, even if the client has disconnected. */
   | { kind: 'delay'; delayMs: number }
   /** Executes the request, then closes the connection without a response. */
   | { kind: 'dropResponse' };
@@ -44,3 +47,5 @@ export type Fault = FaultEffect & {
   /** The number of requests to affect. Defaults to all until `clearFaults`. */
   count?: number;
 };
+
+export type WebhookDelivery = 'once' | 'twice' | 'never';
