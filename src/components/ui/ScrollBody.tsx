@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import {
   RefreshControl,
   ScrollView,
@@ -11,7 +11,10 @@ import { useTheme } from '../../context/ThemeContext';
 import { layout, spacing } from '../../theme';
 import { useBottomPadding } from './KeyboardAvoider';
 
-type RefreshHandler = () => Promise<unknown>;
+interface Refreshable {
+  isRefreshing: boolean;
+  refresh(): void;
+}
 
 type ScrollProps = Pick<
   ScrollViewProps,
@@ -19,21 +22,17 @@ type ScrollProps = Pick<
 >;
 
 /** Returns a screen's gutters, bottom inset and pull to refresh, for a scroll view or a list. */
-export function useScrollProps(onRefresh?: RefreshHandler): ScrollProps {
+export function useScrollProps(refreshable?: Refreshable): ScrollProps {
   const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
   return {
     contentContainerStyle: [styles.content, { paddingBottom }],
     keyboardShouldPersistTaps: 'handled',
-    refreshControl: onRefresh && (
+    refreshControl: refreshable && (
       <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={() => {
-          setIsRefreshing(true);
-          onRefresh().finally(() => setIsRefreshing(false));
-        }}
+        refreshing={refreshable.isRefreshing}
+        onRefresh={refreshable.refresh}
         tintColor={colors.textMuted}
         colors={[colors.primary]}
         progressBackgroundColor={colors.surface}
@@ -44,16 +43,16 @@ export function useScrollProps(onRefresh?: RefreshHandler): ScrollProps {
 
 interface ScrollBodyProps {
   children: ReactNode;
-  onRefresh?: RefreshHandler;
+  refreshable?: Refreshable;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
 export const ScrollBody = ({
   children,
-  onRefresh,
+  refreshable,
   contentStyle,
 }: ScrollBodyProps): ReactElement => {
-  const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
+  const { contentContainerStyle, ...scrollProps } = useScrollProps(refreshable);
 
   return (
     <ScrollView

@@ -1,0 +1,115 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { spacing } from '../../../theme';
+import type { CaseStatus } from '../../../types/api';
+import { SearchField } from '../../ui';
+import { STAGE_APPEARANCE, STAGES, STATUS_APPEARANCE } from '../caseAppearance';
+import { hasActiveFilters, type CaseFilters } from './caseFilters';
+import { DueDateFilter } from './DueDateFilter';
+import { MultiSelectFilter } from './MultiSelectFilter';
+import { SortControl } from './SortControl';
+
+const STATUSES = Object.keys(STATUS_APPEARANCE) as CaseStatus[];
+
+/** At normal text size, this width fits three unset chips and the sort order's name. */
+const MIN_EXPANDED_WIDTH = 360;
+
+interface CaseFilterBarProps {
+  filters: CaseFilters;
+  now: number;
+  onChange(changes: Partial<CaseFilters>): void;
+  isSearchHidden?: boolean;
+  /** Further filter chips, shown first. */
+  children?: ReactNode;
+}
+
+export const CaseFilterBar = ({
+  filters,
+  now,
+  onChange,
+  isSearchHidden,
+  children,
+}: CaseFilterBarProps): ReactElement => {
+  const { t } = useTranslation();
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const hasWideChips =
+    Boolean(children) || hasActiveFilters({ ...filters, search: '' });
+
+  return (
+    <View style={styles.bar}>
+      {!isSearchHidden && (
+        <SearchField
+          placeholder={t('caseList.search')}
+          value={filters.search}
+          onChangeText={search => onChange({ search })}
+        />
+      )}
+      <View style={styles.controls}>
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          {children}
+          <MultiSelectFilter
+            label={t('caseList.filters.stage')}
+            title={t('caseList.filters.stageTitle')}
+            options={STAGES.map(value => ({
+              value,
+              label: t(`common.stages.${value}`),
+              ...STAGE_APPEARANCE[value],
+            }))}
+            values={filters.stages}
+            onChange={stages => onChange({ stages })}
+          />
+          <MultiSelectFilter
+            label={t('caseList.filters.status')}
+            title={t('caseList.filters.statusTitle')}
+            options={STATUSES.map(value => ({
+              value,
+              label: t(`common.statuses.${value}`),
+              ...STATUS_APPEARANCE[value],
+            }))}
+            values={filters.statuses}
+            onChange={statuses => onChange({ statuses })}
+          />
+          <DueDateFilter
+            due={filters.due}
+            now={now}
+            onChange={due => onChange({ due })}
+          />
+        </ScrollView>
+        <SortControl
+          sort={filters.sort}
+          isCompact={hasWideChips || width / fontScale < MIN_EXPANDED_WIDTH}
+          onChange={sort => onChange({ sort })}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  // The chips scroll to the screen's edge.
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginStart: -spacing.lg,
+  },
+  chips: { gap: 6, paddingStart: spacing.lg },
+});

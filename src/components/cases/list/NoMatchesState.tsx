@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../ui';
+
+interface NoMatchesStateProps {
+  onClearFilters(): void;
+}
+
+export const NoMatchesState = ({
+  onClearFilters,
+}: NoMatchesStateProps): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon="search-outline"
+      tone="neutral"
+      title={t('caseList.noMatches.title')}
+      message={t('caseList.noMatches.message')}
+      action={{
+        label: t('caseList.filters.clearAll'),
+        onPress: onClearFilters,
+      }}
+    />
+  );
+};

@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+import type { QueryView } from '../../../hooks/useQueryView';
+import { isSentAutomatically } from '../../../sync/outbox/itemRules';
+import type { ColorName } from '../../../theme';
+import type { CaseView, OutboxItem } from '../../../types/outbox';
+import { formatDateTime } from '../../../utils/formatDate';
+import type { IconName } from '../../ui';
+
+interface SyncSummary {
+  text: string;
+  icon?: { name: IconName; color: ColorName };
+  needsAttention?: boolean;
+}
+
+export function describeUnsentItems(
+  items: OutboxItem[],
+  t: TFunction,
+): SyncSummary {
+  const blockedCount = items.filter(item => !isSentAutomatically(item)).length;
+  return blockedCount > 0
+    ? {
+        text: t('caseList.sync.needsAttention', { count: blockedCount }),
+        icon: { name: 'alert-circle', color: 'danger' },
+        needsAttention: true,
+      }
+    : {
+        text: t('caseList.sync.waiting', { count: items.length }),
+        icon: { name: 'cloud-upload-outline', color: 'warning' },
+      };
+}
+
+/** Returns the most urgent true statement about the user's unsent work and saved cases. */
+export function describeSyncState(
+  caseload: QueryView<CaseView[]> & { isSavedForOffline: boolean },
+  unsentItems: OutboxItem[],
+  now: number,
+  t: TFunction,
+): SyncSummary {
+  const { status, data: cases, updatedAt, isSavedForOffline } = caseload;
+  if (unsentItems.length > 0) {
+    return describeUnsentItems(unsentItems, t);
+  }
+  if (status === 'loading') {
+    return { text: t('caseList.sync.loading') };
+  }
+  if (!cases || !isSavedForOffline || updatedAt === null) {
+    return {
+      text: t('caseList.sync.notSaved'),
+      icon: { name: 'cloud-outline', color: 'textMuted' },
+    };
+  }
+  return {
+    text:
+      cases.length === 0
+        ? t('caseList.sync.upToDate')
+        : t('caseList.sync.saved', {
+            count: cases.length,
+            time: formatDateTime(updatedAt, now, t),
+          }),
+    icon: { name: 'cloud-done-outline', color: 'success' },
+  };
+}
