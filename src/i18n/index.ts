@@ -7,6 +7,7 @@ import { documents } from './en/documents';
 import { notifications } from './en/notifications';
 import { outbox } from './en/outbox';
 import { settings } from './en/settings';
+import { tabs } from './en/tabs';
 import { team } from './en/team';
 import { toasts } from './en/toasts';
 
@@ -20,6 +21,7 @@ const en = {
     notifications,
     outbox,
     settings,
+    tabs,
     team,
     toasts,
   },

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   RefreshControl,
   ScrollView,
@@ -11,10 +11,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { layout, spacing } from '../../theme';
 import { useBottomPadding } from './KeyboardAvoider';
 
-interface Refreshable {
-  isRefreshing: boolean;
-  refresh(): void;
-}
+type RefreshHandler = () => Promise<unknown>;
 
 type ScrollProps = Pick<
   ScrollViewProps,
@@ -22,17 +19,21 @@ type ScrollProps = Pick<
 >;
 
 /** Returns a screen's gutters, bottom inset and pull to refresh, for a scroll view or a list. */
-export function useScrollProps(refreshable?: Refreshable): ScrollProps {
+export function useScrollProps(onRefresh?: RefreshHandler): ScrollProps {
   const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
+  const [isRefreshing, setIsRefreshing] = useState(false);
 
   return {
     contentContainerStyle: [styles.content, { paddingBottom }],
     keyboardShouldPersistTaps: 'handled',
-    refreshControl: refreshable && (
+    refreshControl: onRefresh && (
       <RefreshControl
-        refreshing={refreshable.isRefreshing}
-        onRefresh={refreshable.refresh}
+        refreshing={isRefreshing}
+        onRefresh={() => {
+          setIsRefreshing(true);
+          onRefresh().finally(() => setIsRefreshing(false));
+        }}
         tintColor={colors.textMuted}
         colors={[colors.primary]}
         progressBackgroundColor={colors.surface}
@@ -43,16 +44,16 @@ export function useScrollProps(refreshable?: Refreshable): ScrollProps {
 
 interface ScrollBodyProps {
   children: ReactNode;
-  refreshable?: Refreshable;
+  onRefresh?: RefreshHandler;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
 export const ScrollBody = ({
   children,
-  refreshable,
+  onRefresh,
   contentStyle,
 }: ScrollBodyProps): ReactElement => {
-  const { contentContainerStyle, ...scrollProps } = useScrollProps(refreshable);
+  const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
 
   return (
     <ScrollView

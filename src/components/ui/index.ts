@@ -16,6 +16,7 @@ export { IconTile } from './IconTile';
 export { useBottomPadding } from './KeyboardAvoider';
 export { LargeHeader } from './LargeHeader';
 export { ListRow } from './ListRow';
+export { MessageScreen } from './MessageScreen';
 export { OfflineBanner } from './OfflineBanner';
 export { OptionRow } from './OptionRow';
 export { ProgressBar } from './ProgressBar';

@@ -5,8 +5,8 @@ export const caseList = {
     loading: 'Loading your cases…',
     needsAttention_one: '{{count, number}} change needs your attention',
     needsAttention_other: '{{count, number}} changes need your attention',
-    review: 'Review',
-    reviewLabel: 'Review unsent changes',
+    view: 'View',
+    viewLabel: 'View unsent changes',
     waiting_one: '{{count, number}} change waiting to send',
     waiting_other: '{{count, number}} changes waiting to send',
     saved_one: '{{count, number}} case saved for offline · {{time}}',
@@ -70,6 +70,7 @@ export const caseList = {
     title: 'No cases assigned to you.',
     message: 'New assignments will appear here.',
     openTeamQueue: 'Open Team Queue',
+    showClosed: 'Show closed cases',
   },
   noMatches: {
     title: 'No matching cases',

@@ -1,10 +1,18 @@
 import type { TFunction } from 'i18next';
 import type { QueryView } from '../../../hooks/useQueryView';
-import { isSentAutomatically } from '../../../sync/outbox/itemRules';
+import { needsAttention } from '../../../sync/outbox/itemRules';
 import type { ColorName } from '../../../theme';
 import type { CaseView, OutboxItem } from '../../../types/outbox';
 import { formatDateTime } from '../../../utils/formatDate';
 import type { IconName } from '../../ui';
+
+export type Caseload = QueryView<CaseView[]> & { isSavedForOffline: boolean };
+
+interface SyncState {
+  caseload: Caseload;
+  unsentItems: OutboxItem[];
+  isOnline: boolean;
+}
 
 interface SyncSummary {
   text: string;
@@ -16,7 +24,7 @@ export function describeUnsentItems(
   items: OutboxItem[],
   t: TFunction,
 ): SyncSummary {
-  const blockedCount = items.filter(item => !isSentAutomatically(item)).length;
+  const blockedCount = items.filter(needsAttention).length;
   return blockedCount > 0
     ? {
         text: t('caseList.sync.needsAttention', { count: blockedCount }),
@@ -31,11 +39,10 @@ export function describeUnsentItems(
 
 /** Returns the most urgent true statement about the user's unsent work and saved cases. */
 export function describeSyncState(
-  caseload: QueryView<CaseView[]> & { isSavedForOffline: boolean },
-  unsentItems: OutboxItem[],
+  { caseload, unsentItems, isOnline }: SyncState,
   now: number,
   t: TFunction,
-): SyncSummary {
+): SyncSummary | undefined {
   const { status, data: cases, updatedAt, isSavedForOffline } = caseload;
   if (unsentItems.length > 0) {
     return describeUnsentItems(unsentItems, t);
@@ -48,6 +55,9 @@ export function describeSyncState(
       text: t('caseList.sync.notSaved'),
       icon: { name: 'cloud-outline', color: 'textMuted' },
     };
+  }
+  if (cases.length === 0 && !isOnline) {
+    return undefined;
   }
   return {
     text:

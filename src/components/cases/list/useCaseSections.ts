@@ -1,0 +1,59 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useCaseList, type CaseListResult } from '../../../hooks/useCaseList';
+import type { Case } from '../../../types/api';
+import type { CaseFilters } from './caseFilters';
+import {
+  appendClosedCases,
+  createCaseIndex,
+  filterCaseSections,
+  groupCaseIndex,
+  type CaseSection,
+} from './caseIndex';
+import { useCaseListParams } from './useCaseFilters';
+
+interface CaseSections {
+  sections: CaseSection[];
+  /** The server's list, while the filters include closed cases. */
+  closedList: CaseListResult | undefined;
+}
+
+/** Filters the user's `openCases` on the phone, and fetches their closed cases when `filters` include them. */
+export function useCaseSections(
+  openCases: Case[] | undefined,
+  filters: CaseFilters,
+  now: number,
+): CaseSections {
+  // Typed text is painted before the rows that it brings into view.
+  const deferredFilters = useDeferredValue(filters);
+  const { sort } = deferredFilters;
+  const params = useCaseListParams(deferredFilters, now);
+  const includesClosed = params.stage?.includes('Closed') ?? false;
+  const serverList = useCaseList(
+    includesClosed ? { ...params, scope: 'mine', stage: ['Closed'] } : {},
+    { enabled: includesClosed },
+  );
+  const closedList = includesClosed ? serverList : undefined;
+  const closedCases = closedList?.data;
+  const closedCount = closedList?.totalCount;
+
+  const index = useMemo(
+    () => createCaseIndex(openCases ?? [], sort),
+    [openCases, sort],
+  );
+  const groups = useMemo(
+    () => groupCaseIndex(index, sort, now),
+    [index, sort, now],
+  );
+  const sections = useMemo(() => {
+    const openSections = filterCaseSections(groups, deferredFilters, now);
+    return closedCases
+      ? appendClosedCases(
+          openSections,
+          closedCases,
+          closedCount ?? closedCases.length,
+        )
+      : openSections;
+  }, [groups, deferredFilters, now, closedCases, closedCount]);
+
+  return { sections, closedList };
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Callout, Screen, ScrollBody, Text } from '../../components/ui';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectOutboxItems } from '../../store/selectors';
+import { spacing } from '../../theme';
+import { Introduction } from './Introduction';
+import { SignInProblem } from './SignInProblem';
+import { useSignIn } from './useSignIn';
+
+export const SignInScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const { status, signIn } = useSignIn();
+  const session = useAppSelector(state => state.session);
+  const unsentCount = useAppSelector(selectOutboxItems).length;
+  const isExpired = session.status === 'expired';
+
+  return (
+    <Screen>
+      <ScrollBody>
+        <Introduction areFeaturesShown={!isExpired} />
+        {isExpired && (
+          <Callout
+            icon="time-outline"
+            title={t('auth.expired.title')}
+            message={
+              session.profile && unsentCount > 0
+                ? t('auth.expired.unsent', {
+                    count: unsentCount,
+                    name: session.profile.displayName,
+                  })
+                : t('auth.expired.message')
+            }
+          />
+        )}
+        <SignInProblem hasFailed={status === 'failed'} />
+        <Button
+          icon="business-outline"
+          label={t('auth.signIn')}
+          isBusy={status === 'busy'}
+          onPress={signIn}
+        />
+        <Text
+          variant="caption"
+          color="textMuted"
+          isCentered
+          style={styles.footnote}
+        >
+          {t('auth.staffOnly')}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  footnote: { marginTop: spacing.xs },
+});
