@@ -12,7 +12,7 @@ const FAILURE_REASON_BY_CODE = {
   '0x80040225': 'userWithoutAccess', // Disabled.
 } as const;
 
-export type FailureReason =
+type FailureReason =
   (typeof FAILURE_REASON_BY_CODE)[keyof typeof FAILURE_REASON_BY_CODE];
 
 const FAILURE_REASONS = new Map<string | null, FailureReason>(

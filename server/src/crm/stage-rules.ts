@@ -28,10 +28,20 @@ export function readStageRules(rows: Row[]): StageRule[] {
 function readStageRule(stage: Stage, row: Row): StageRule {
   return {
     stage,
-    nextStages: readChoices(row, columns.nextStages, STAGE_CHOICES),
+    nextStages: readNextStages(stage, row),
     uploadsAllowed: row[columns.uploadsAllowed] === true,
     requiredCategories: readLines(row, columns.requiredCategories),
     optionalCategories: readLines(row, columns.optionalCategories),
     rolesAllowed: readChoices(row, columns.rolesAllowed, ROLE_CHOICES),
   };
+}
+
+/** Lists forward moves first, because a multi-select column has no order of its own. */
+function readNextStages(stage: Stage, row: Row): Stage[] {
+  const nextStages = readChoices(row, columns.nextStages, STAGE_CHOICES);
+  const stageIndex = STAGES.indexOf(stage);
+  return [
+    ...STAGES.slice(stageIndex + 1),
+    ...STAGES.slice(0, stageIndex),
+  ].filter(candidate => nextStages.includes(candidate));
 }

@@ -1,5 +1,5 @@
 import type { CaseDetail } from '../cases/models.ts';
-import { HttpError, type ErrorCode } from '../http/errors.ts';
+import { HttpError } from '../http/errors.ts';
 import { buildCaseDetailQuery } from './case-details.ts';
 import { readCaseDetail, readStoredEntry } from './case-rows.ts';
 import { buildChangeSet } from './change-set.ts';
@@ -9,19 +9,13 @@ import type {
   WriteContext,
   WriteContextQuery,
 } from './crm-client.ts';
-import type { FailureReason } from './errors.ts';
+import type { CrmError } from './errors.ts';
 import { ENTRY_TABLE } from './mapping.ts';
 import { buildQuery, buildSelect, formatGuid } from './odata.ts';
 import { findError, parseRows, type CrmResponse } from './responses.ts';
 import { readStageRules, STAGE_RULES_QUERY } from './stage-rules.ts';
 import type { WebApi } from './transport.ts';
 import { buildUserQuery, readUser, TEAM_ROLES_QUERY } from './users.ts';
-
-const WRITE_ERROR_CODES = new Map<FailureReason | undefined, ErrorCode>([
-  ['staleVersion', 'stale_row_version'],
-  ['rowUnavailable', 'not_found'],
-  ['ownerCannotRead', 'owner_not_allowed'],
-]);
 
 export async function getWriteContext(
   api: WebApi,
@@ -67,8 +61,24 @@ export async function commitChange(
   if (error.reason === 'duplicateKey') {
     return { outcome: 'duplicate' };
   }
-  const code = WRITE_ERROR_CODES.get(error.reason);
-  throw code ? new HttpError(code, error.message) : error;
+  throw mapWriteError(error);
+}
+
+function mapWriteError(error: CrmError): HttpError {
+  switch (error.reason) {
+    case 'staleVersion':
+      return new HttpError('stale_row_version', 'baseRowVersion is stale');
+    case 'rowUnavailable':
+      // The CRM's code would tell an unreadable case from a missing one.
+      return new HttpError('not_found', 'Case not found');
+    case 'ownerCannotRead':
+      return new HttpError(
+        'owner_not_allowed',
+        'ownerId names a user who cannot read cases',
+      );
+    default:
+      return error;
+  }
 }
 
 function buildEntryQuery(entryId: string): string {
