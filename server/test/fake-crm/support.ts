@@ -61,12 +61,12 @@ export function serializeBatch(parts, boundary = 'batch') {
   return `${sections.map(section => `--${boundary}\r\n${section}\r\n`).join('')}--${boundary}--\r\n`;
 }
 
-/** Starts an empty fake CRM that closes after the test file. */
-export async function startFakeCrm() {
+/** Starts a fake CRM without users that closes after the test file. */
+export async function startFakeCrm(cases = []) {
   const signingKey = randomBytes(32);
   const documentDirectory = await mkdtemp(join(tmpdir(), 'placard-fake-crm-'));
   const crm = createFakeCrm({
-    seed: { teams: [], users: [], stageRules: [], cases: [] },
+    seed: { teams: [], users: [], stageRules: [], cases },
     documentDirectory,
   });
   crm.setTokenVerifier(

@@ -1,7 +1,7 @@
 import { ODataError } from './errors.ts';
 import { parseFilter, type Filter } from './filter-parser.ts';
 
-export const MAX_PAGE_SIZE = 5000;
+const MAX_PAGE_SIZE = 5000;
 
 export interface SortKey {
   column: string;

@@ -41,13 +41,13 @@ export function getEtag(row: Row): string {
 export class Table {
   readonly schema: TableSchema;
   readonly #rowsById = new Map<Row[string], Row>();
-  readonly #indexes: Map<string, Map<Row[string], Set<Row>>>;
+  readonly #indexes = new Map<string, Map<Row[string], Set<Row>>>();
 
   constructor(schema: TableSchema) {
     this.schema = schema;
-    this.#indexes = new Map(
-      schema.indexedColumns.map(column => [column, new Map()]),
-    );
+    for (const column of schema.indexedColumns) {
+      this.#indexes.set(column, new Map());
+    }
   }
 
   get rowCount(): number {
