@@ -1,0 +1,8 @@
+import type { CaseStatus } from '../types/api';
+
+export type Decision = Extract<CaseStatus, 'Approved' | 'Rejected'>;
+
+/** True for the statuses that are worded as a decision. The stage rule says when they are allowed. */
+export function isDecision(status: string | null): status is Decision {
+  return status === 'Approved' || status === 'Rejected';
+}
