@@ -36,9 +36,9 @@ export async function createJpeg({
   return { name, mimeType: 'image/jpeg', buffer };
 }
 
-/** Creates a 12-megapixel photo of just over 12 MB. */
+/** Creates a 12.5-megapixel photo of just over 12 MB. */
 export function createLargeJpeg(name?: string): Promise<Fixture> {
-  return createJpeg({ name, width: 4032, height: 3024 });
+  return createJpeg({ name, width: 4080, height: 3072 });
 }
 
 /** Creates a PDF with one blank page, padded with white space to exactly `sizeBytes`. */

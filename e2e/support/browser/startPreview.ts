@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { build, preview, type InlineConfig } from 'vite';
+import type { InlineConfig } from 'vite';
 import { createViteConfig } from '../../../dev/preview/createViteConfig';
 import {
   createControlClient,
@@ -40,11 +40,14 @@ export async function startPreview(
     ...createViteConfig({ ...stack, port }),
     configFile: false,
     logLevel: 'error',
+    preview: { port },
     build: { outDir: outputDirectory, minify: false },
   };
 
   // A development build keeps React's warnings, which tests treat as failures.
   process.env.NODE_ENV = 'development';
+  // Vite is an ES module, which tsx would break by converting it for a static import.
+  const { build, preview } = await import('vite');
   await build(config);
   const previewServer = await preview(config);
 

@@ -5,17 +5,6 @@ import type { SeedUser } from '../../../server/dev/seed/types';
 import type { CaseDetail, Role } from '../../../src/types/api';
 import { createTestPhone, type TestPhone } from '../phone/createTestPhone';
 import { deviceViews } from './deviceViews';
-import { renderApp, type RenderedApp } from './renderApp';
-
-interface SignedInPhone {
-  phone: TestPhone;
-  app: RenderedApp;
-}
-
-interface OpenedCase extends SignedInPhone {
-  user: SeedUser;
-  testCase: CaseDetail;
-}
 
 export const serverUrl = String(process.env.TEST_SERVER_URL);
 export const crm = createControlClient(String(process.env.TEST_CRM_URL));
@@ -45,23 +34,4 @@ export async function createPhone(): Promise<TestPhone> {
   const phone = await createTestPhone(serverUrl, deviceViews);
   phones.push(phone);
   return phone;
-}
-
-/** Signs `user` in on a new phone and renders the app. */
-export async function signInAs(user: SeedUser): Promise<SignedInPhone> {
-  const phone = await createPhone();
-  await phone.signIn(user);
-  return { phone, app: renderApp(phone) };
-}
-
-/** Signs in a new user who owns one new case, and opens its Case Detail. */
-export async function openNewCase(
-  fields: Partial<NewCase> = {},
-  role: Role = 'officer',
-): Promise<OpenedCase> {
-  const user = await createUser(role);
-  const testCase = await createCase(user, fields);
-  const { phone, app } = await signInAs(user);
-  await app.openCase(testCase);
-  return { user, testCase, phone, app };
 }

@@ -23,8 +23,12 @@ export interface UserActions {
   pullToRefresh(): Promise<void>;
 }
 
+function hasHostType(element: TestElement, type: string): boolean {
+  return element.type === type;
+}
+
 function findHostElements(parent: TestElement, type: string): TestElement[] {
-  return parent.findAll((element: TestElement) => element.type === type);
+  return parent.findAll(element => hasHostType(element, type));
 }
 
 export function createUserActions(root: TestElement): UserActions {
@@ -46,7 +50,7 @@ export function createUserActions(root: TestElement): UserActions {
             `Expected 1 ${description}, found ${elements.length}`,
           );
         }
-        return elements[0];
+        return elements[0]!;
       },
       {
         onTimeout(error) {
@@ -78,7 +82,7 @@ export function createUserActions(root: TestElement): UserActions {
       const field = await findElement(`text field labelled ${label}`, layer =>
         within(layer)
           .queryAllByLabelText(label)
-          .filter(element => element.type === 'TextInput'),
+          .filter(element => hasHostType(element, 'TextInput')),
       );
       await user.paste(field, text);
     },

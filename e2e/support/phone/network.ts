@@ -50,7 +50,7 @@ function sendError(response: ServerResponse, statusCode: number): void {
   response
     .writeHead(statusCode, {
       'content-type': 'application/json',
-      'x-server-time': new Date().toISOString(),
+      'x-server-time': Date.now(),
     })
     .end(
       JSON.stringify({
