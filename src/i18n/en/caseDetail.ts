@@ -43,11 +43,11 @@ export const caseDetail = {
     directionsError: 'Couldn’t open a maps app.',
   },
   unsent: {
-    conflict: 'Someone else changed this case before your change arrived.',
-    resolve: 'Resolve',
+    conflict: 'Your change wasn’t applied',
+    conflictHint: 'See what changed, then decide',
     failed_one: '{{count, number}} change couldn’t be sent.',
     failed_other: '{{count, number}} changes couldn’t be sent.',
-    seeWhy: 'See why',
+    failedHint: 'Still on this phone. See why',
     noteDraft: 'Draft note',
     uploadDrafts_one: '{{count, number}} file not uploaded yet',
     uploadDrafts_other: '{{count, number}} files not uploaded yet',
@@ -90,6 +90,7 @@ export const caseDetail = {
   },
   stage: {
     subtitle: '{{reference}} · now at {{stage}}',
+    choose: 'Choose a stage',
     next: 'Next stage',
     back: 'Send back',
     close: 'Close without a decision',

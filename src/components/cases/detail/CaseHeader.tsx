@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout, spacing } from '../../../theme';
+import type { Case } from '../../../types/api';
+import { getDayOffset } from '../../../utils/formatDate';
+import { isOverdue } from '../../../utils/overdue';
+import { Chip, Text } from '../../ui';
+import { StageChip } from '../StageChip';
+import { StatusChip } from '../StatusChip';
+import { StageStepper } from './StageStepper';
+
+interface CaseHeaderProps {
+  caseView: Case;
+  now: number;
+}
+
+export const CaseHeader = ({
+  caseView,
+  now,
+}: CaseHeaderProps): ReactElement => {
+  const { t } = useTranslation();
+  const overdueDayCount = -getDayOffset(caseView.dueAt ?? now, now);
+
+  return (
+    <View style={styles.header}>
+      <View>
+        <Text variant="overline" color="primary">
+          {caseView.licenceType}
+        </Text>
+        <Text role="heading" variant="title">
+          {caseView.title}
+        </Text>
+        <Text color="textMuted">{caseView.applicantName}</Text>
+      </View>
+      <View accessible style={styles.chips}>
+        <StageChip stage={caseView.stage} />
+        <StatusChip status={caseView.status} />
+        {isOverdue(caseView, now) && (
+          <Chip
+            tone="danger"
+            icon="flag"
+            label={
+              overdueDayCount > 0
+                ? t('caseDetail.daysOverdue', { count: overdueDayCount })
+                : t('caseDetail.overdue')
+            }
+          />
+        )}
+      </View>
+      <StageStepper currentStage={caseView.stage} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: layout.cardGap, paddingTop: spacing.xs, paddingBottom: 2 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
