@@ -3,11 +3,15 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { UserSessionContext } from '../context/UserSessionContext';
+import { AddNoteScreen } from '../screens/cases/AddNoteScreen';
+import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
+
+const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
 export const SignedInNavigator = (): ReactElement | null => {
   const userSession = useRuntime().session.getUserSession();
@@ -23,6 +27,12 @@ export const SignedInNavigator = (): ReactElement | null => {
           screenLayout={renderScreenLayout}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
+          <Stack.Screen
+            name="AddNote"
+            component={AddNoteScreen}
+            options={FORM_OPTIONS}
+          />
         </Stack.Navigator>
       </QueryClientProvider>
     </UserSessionContext>
