@@ -1,0 +1,114 @@
+import { sql } from 'drizzle-orm';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  generateDatabaseUrl,
+  runMaintenance,
+} from '../../dev/databases.ts';
+import { sessions } from '../../src/auth/tables.ts';
+import { runTransaction } from '../../src/db/database.ts';
+import { migrateDatabase } from '../../src/db/migrate.ts';
+import { getCases, postRefresh } from '../auth/requests.ts';
+import { startTestServer } from '../support/test-server.ts';
+
+const server = await startTestServer();
+const { app } = server;
+
+function restoreDatabase() {
+  return runMaintenance(app.config.databaseUrl, async (client, name) => {
+    await client.query(`alter database ${name} allow_connections true`);
+  });
+}
+
+/** Ends this file's connections and refuses new ones, as a restart does. */
+function interruptDatabase() {
+  onTestFinished(restoreDatabase);
+  return runMaintenance(app.config.databaseUrl, async (client, name) => {
+    await client.query(`alter database ${name} allow_connections false`);
+    await client.query(
+      'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1',
+      [name],
+    );
+  });
+}
+
+describe('database outage', () => {
+  it.each([
+    ['a read', getCases],
+    ['a refresh', postRefresh],
+  ])('answers %s with 503, then resumes', async (_title, sendRequest) => {
+    const officer = await server.signIn('officer');
+    await interruptDatabase();
+
+    const response = await sendRequest(app, officer);
+    await restoreDatabase();
+
+    expect(response.statusCode).toBe(503);
+    expect((await sendRequest(app, officer)).statusCode).toBe(200);
+  });
+
+  it('fails readiness but not liveness', async () => {
+    await interruptDatabase();
+
+    expect((await app.inject('/health/ready')).statusCode).toBe(503);
+    expect((await app.inject('/health/live')).statusCode).toBe(200);
+  });
+
+  it('shows a page on the sign-in callback', async () => {
+    await interruptDatabase();
+
+    const response = await app.inject('/auth/callback?state=state');
+
+    expect(response.statusCode).toBe(503);
+    expect(response.body).toContain('Couldn’t finish signing in');
+  });
+});
+
+describe('runTransaction', () => {
+  it('rolls back when the callback throws', async () => {
+    const officer = await server.signIn('officer');
+
+    const result = runTransaction(app.db, async transaction => {
+      await transaction.delete(sessions);
+      throw new Error('Callback failed');
+    });
+
+    await expect(result).rejects.toThrow('Callback failed');
+    expect((await getCases(app, officer)).statusCode).toBe(200);
+  });
+
+  it('recovers from a connection that ends inside a transaction', async () => {
+    const { db } = (await server.startInstance({ databasePoolSize: 1 })).app;
+
+    const result = runTransaction(db, transaction =>
+      transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
+    );
+
+    await expect(result).rejects.toThrow();
+    expect((await db.execute(sql`select 1`)).rowCount).toBe(1);
+  });
+
+  it('releases a connection on which BEGIN fails', async () => {
+    const { db } = (await server.startInstance({ databasePoolSize: 1 })).app;
+    db.$client.once('acquire', client => client.end());
+
+    await expect(runTransaction(db, async () => {})).rejects.toThrow('begin');
+
+    expect((await db.execute(sql`select 1`)).rowCount).toBe(1);
+  });
+});
+
+describe('migrateDatabase', () => {
+  it('succeeds on every instance when several start together', async () => {
+    const databaseUrl = generateDatabaseUrl();
+    await createDatabaseIfMissing(databaseUrl);
+    onTestFinished(() => dropDatabase(databaseUrl));
+
+    const results = await Promise.allSettled(
+      Array.from({ length: 4 }, () => migrateDatabase(databaseUrl)),
+    );
+
+    expect(results.filter(result => result.status === 'rejected')).toEqual([]);
+  });
+});
