@@ -1,5 +1,9 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
+import type { CancelTimer } from '../../services/clock';
+
+/** How long the button stays busy after the app returns to the foreground. */
+const FOREGROUND_TIMEOUT_MS = 5000;
 
 interface SignInState {
   status: 'idle' | 'busy' | 'failed';
@@ -7,10 +11,31 @@ interface SignInState {
 }
 
 export function useSignIn(): SignInState {
-  const { session } = useRuntime();
+  const { session, services } = useRuntime();
   const [status, setStatus] = useState<SignInState['status']>('idle');
   // Two taps can arrive before the render that disables the button.
   const isInFlight = useRef(false);
+
+  // A browser that the user abandoned may never report a result.
+  useEffect(() => {
+    if (status !== 'busy') {
+      return;
+    }
+    let cancelTimer: CancelTimer | undefined;
+    const unsubscribe = services.lifecycle.onChange(isForeground => {
+      cancelTimer?.();
+      if (isForeground) {
+        cancelTimer = services.clock.startTimer(FOREGROUND_TIMEOUT_MS, () => {
+          isInFlight.current = false;
+          setStatus('idle');
+        });
+      }
+    });
+    return () => {
+      unsubscribe();
+      cancelTimer?.();
+    };
+  }, [services, status]);
 
   async function signIn(): Promise<void> {
     if (isInFlight.current) {
