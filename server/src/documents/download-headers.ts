@@ -10,7 +10,6 @@ export function getDownloadHeaders({
   mimeType,
 }: Pick<CaseDocument, 'fileName' | 'mimeType'>): Record<string, string> {
   return {
-    'cache-control': 'no-store',
     'content-disposition': createContentDisposition(
       fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '_'),
     ),

@@ -90,7 +90,7 @@ function validateFields(
   request: FastifyRequest,
   fields: Record<string, unknown>,
 ): UploadFields {
-  const validate = request.compileValidationSchema(UploadFields);
+  const validate = request.compileValidationSchema(UploadFields, 'body');
   if (!validate(fields)) {
     const messages = (validate.errors ?? []).map(
       error => `body${error.instancePath} ${error.message}`,
