@@ -32,13 +32,13 @@ export const PreviewPage = (): ReactElement => {
           <p>Development preview</p>
         </header>
         {device && (
-          <>
+          <div className="sections">
             <DeviceSection
               device={device}
               onRestart={() => setLaunchCount(launchCount + 1)}
             />
             <UserSections device={device} />
-          </>
+          </div>
         )}
       </aside>
     </main>

@@ -21,21 +21,22 @@ main {
 }
 
 aside {
-  display: grid;
   flex: 0 1 660px;
-  grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
-  gap: 12px;
   max-height: 100dvh;
-  padding: 16px 0;
+  padding-top: 16px;
   overflow-y: auto;
+}
+
+.sections {
+  columns: 300px;
+  column-gap: 12px;
 }
 
 header {
   display: grid;
-  grid-column: 1 / -1;
   grid-template-columns: 44px 1fr;
   column-gap: 12px;
-  margin-bottom: 4px;
+  margin-bottom: 16px;
 
   img {
     grid-row: span 2;
@@ -52,8 +53,9 @@ h1 {
 section {
   display: flex;
   flex-wrap: wrap;
-  align-content: start;
   gap: 8px;
+  break-inside: avoid;
+  margin-bottom: 12px;
   padding: 16px;
   border: 1px solid var(--border);
   border-radius: 14px;
@@ -106,6 +108,7 @@ select {
 
 select {
   min-width: 0;
+  border-inline-end: 6px solid transparent;
   background: var(--surface-muted);
   color: inherit;
   text-overflow: ellipsis;

@@ -1,6 +1,9 @@
 import type { BrowserSignIn } from '../../../src/services/auth';
 import { SERVER_URL, type PreviewDevice } from './device';
 
+// Read at load, before the navigator replaces the address.
+const LOGIN_HINT = new URLSearchParams(location.search).get('login');
+
 async function createCodeChallenge(codeVerifier: string): Promise<string> {
   const digest = await crypto.subtle.digest(
     'SHA-256',
@@ -22,9 +25,8 @@ async function createAuthorizeUrl(
     code_challenge: await createCodeChallenge(codeVerifier),
     code_challenge_method: 'S256',
   });
-  const login = new URLSearchParams(location.search).get('login');
-  if (login) {
-    query.set('login_hint', login);
+  if (LOGIN_HINT) {
+    query.set('login_hint', LOGIN_HINT);
   }
   return `${SERVER_URL}/auth/authorize?${query}`;
 }

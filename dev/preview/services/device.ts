@@ -52,9 +52,8 @@ function createAirplaneMode(): Observable<boolean> {
     document.cookie.includes(AIRPLANE_MODE_COOKIE),
   );
   isAirplaneMode.subscribe(isEnabled => {
-    document.cookie = isEnabled
-      ? AIRPLANE_MODE_COOKIE
-      : `${AIRPLANE_MODE_COOKIE}; max-age=0`;
+    const expiry = isEnabled ? '' : 'max-age=0';
+    document.cookie = `${AIRPLANE_MODE_COOKIE}; path=/; ${expiry}`;
   });
   return isAirplaneMode;
 }
