@@ -128,7 +128,7 @@ function parseParts(body: Uint8Array, boundary: string): CrmResponse[] {
     const changeSetBoundary = getMultipartBoundary(
       part.headers['content-type'] ?? '',
     );
-    const content = Buffer.concat(part.content);
+    const content = getPartContent(part);
     return changeSetBoundary === null
       ? parseHttpPart(content)
       : parseParts(content, changeSetBoundary);
@@ -145,6 +145,14 @@ function splitParts(body: Uint8Array, boundary: string): MultipartPart[] {
       'CRM batch response is not valid multipart',
     );
   }
+}
+
+/** Returns a view of the response body where possible; `part.bytes` always copies. */
+function getPartContent({ content }: MultipartPart): Buffer {
+  const [chunk] = content;
+  return chunk && content.length === 1
+    ? Buffer.from(chunk.buffer, chunk.byteOffset, chunk.length)
+    : Buffer.concat(content);
 }
 
 function parseHttpPart(content: Buffer): CrmResponse {

@@ -4,7 +4,11 @@ import {
   buildIdCursorFilter,
   OPEN_STAGES,
 } from './case-filters.ts';
-import { readCaseDetail, readStoredDocument } from './case-rows.ts';
+import {
+  CASE_SELECT,
+  readCaseDetail,
+  readStoredDocument,
+} from './case-rows.ts';
 import type { Page, StoredDocument } from './crm-client.ts';
 import { createPage, decodeCursor, ROW_LIMIT } from './cursors.ts';
 import { CASE_TABLE, DOCUMENT_TABLE, ENTRY_TABLE } from './mapping.ts';
@@ -14,7 +18,7 @@ import { isRow } from './row-values.ts';
 import type { WebApi } from './transport.ts';
 
 const DETAIL_OPTIONS = {
-  select: buildSelect(CASE_TABLE),
+  select: CASE_SELECT,
   expand: [
     buildChildExpand(CASE_TABLE.collections.entries, ENTRY_TABLE),
     buildChildExpand(CASE_TABLE.collections.documents, DOCUMENT_TABLE),

@@ -1,6 +1,6 @@
 import { buildCountQuery, sumCounts } from './case-counts.ts';
 import { buildCaseFilter, buildIdCursorFilter } from './case-filters.ts';
-import { readCase } from './case-rows.ts';
+import { CASE_SELECT, readCase } from './case-rows.ts';
 import type { CasePage, CaseQuery } from './crm-client.ts';
 import {
   createPage,
@@ -11,7 +11,6 @@ import {
 import { CASE_TABLE } from './mapping.ts';
 import {
   buildQuery,
-  buildSelect,
   formatDateTime,
   joinWithAnd,
   joinWithOr,
@@ -21,7 +20,6 @@ import type { Row } from './row-values.ts';
 import type { WebApi } from './transport.ts';
 
 const { entitySet, columns } = CASE_TABLE;
-const CASE_SELECT = buildSelect(CASE_TABLE);
 
 export async function listCases(
   api: WebApi,

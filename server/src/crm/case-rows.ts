@@ -9,7 +9,11 @@ import {
   STAGE_CHOICES,
   STATUS_CHOICES,
 } from './mapping.ts';
-import { FORMATTED_VALUE_ANNOTATION, getLookupProperty } from './odata.ts';
+import {
+  buildSelect,
+  FORMATTED_VALUE_ANNOTATION,
+  getLookupProperty,
+} from './odata.ts';
 import {
   findChoiceName,
   readChoice,
@@ -28,6 +32,12 @@ const ENTRY_CASE = getLookupProperties(ENTRY_TABLE.lookups.case);
 const ENTRY_ACTOR = getLookupProperties(ENTRY_TABLE.lookups.actor);
 const DOCUMENT_CASE = getLookupProperties(DOCUMENT_TABLE.lookups.case);
 const DOCUMENT_ACTOR = getLookupProperties(DOCUMENT_TABLE.lookups.actor);
+
+/** Excludes the columns that only webhooks use. */
+export const CASE_SELECT = buildSelect(CASE_TABLE, [
+  CASE_TABLE.columns.lastEntryId,
+  getLookupProperty(CASE_TABLE.lookups.actor),
+]);
 
 export function readCase(row: Row): Case {
   const { columns } = CASE_TABLE;

@@ -30,13 +30,20 @@ export function buildQuery(resource: string, options: QueryOptions): string {
   return `${resource}?${parameters.join('&')}`;
 }
 
-/** Returns the `$select` value for every mapped column and lookup of `table`. */
-export function buildSelect(table: {
-  columns: Record<string, string>;
-  lookups?: Record<string, string>;
-}): string {
-  const lookups = Object.values(table.lookups ?? {}).map(getLookupProperty);
-  return [...Object.values(table.columns), ...lookups].join(',');
+/** Returns the `$select` value for the mapped columns and lookups of `table`. */
+export function buildSelect(
+  {
+    columns,
+    lookups = {},
+  }: { columns: Record<string, string>; lookups?: Record<string, string> },
+  excludedProperties: string[] = [],
+): string {
+  return [
+    ...Object.values(columns),
+    ...Object.values(lookups).map(getLookupProperty),
+  ]
+    .filter(property => !excludedProperties.includes(property))
+    .join(',');
 }
 
 /** Skips falsy conditions. */
