@@ -16,3 +16,9 @@ it.each([
 ])('treats "%s" as a failure', message => {
   expect(isSignInCancellation(new Error(message))).toBe(false);
 });
+
+it("treats the provider's access_denied as a cancellation", () => {
+  const error = Object.assign(new Error(), { code: 'access_denied' });
+
+  expect(isSignInCancellation(error)).toBe(true);
+});

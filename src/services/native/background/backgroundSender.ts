@@ -60,6 +60,7 @@ export function createBackgroundSender(
   }
 
   async function scheduleRemainingItems(): Promise<void> {
+    await runtime.start();
     if (runtime.hasSendableWork()) {
       await platform.scheduleJob();
     }

@@ -79,14 +79,20 @@ export function registerBackgroundTasks(runtime: Runtime): BackgroundTasks {
     }
   }
 
+  function handleLifecycleChange(isForeground: boolean): void {
+    if (!isForeground) {
+      sender.finishSending().catch(runtime.reportError);
+    }
+  }
+
   return {
     startScheduling() {
+      const { lifecycle } = runtime.services;
       schedulePeriodicJob();
-      return runtime.services.lifecycle.onChange(isForeground => {
-        if (!isForeground) {
-          sender.finishSending().catch(runtime.reportError);
-        }
-      });
+      // When iOS launches the app for the outbox job, the library withholds
+      // that job until it is scheduled again.
+      handleLifecycleChange(lifecycle.isForeground());
+      return lifecycle.onChange(handleLifecycleChange);
     },
   };
 }

@@ -6,7 +6,7 @@ const EXTENSIONS_BY_MIME_TYPE: Record<string, string[]> = {
   'image/jpeg': ['.jpg', '.jpeg'],
   'image/png': ['.png'],
 };
-const RESERVED_CHARACTERS = /[\\/:*?"<>|\p{Cc}\p{Cs}]/gu;
+const RESERVED_CHARACTER = /[\\/:*?"<>|\p{Cc}\p{Cs}]/u;
 /** File systems allow 255 bytes, which leaves room for the extension. */
 const MAX_STEM_BYTES = 240;
 
@@ -25,7 +25,10 @@ export function getExportName({
   fileName,
   mimeType,
 }: Omit<NamedFile, 'path'>): string {
-  const safeName = fileName.replace(RESERVED_CHARACTERS, '_').trim();
+  const safeName = [...fileName]
+    .map(character => (RESERVED_CHARACTER.test(character) ? '_' : character))
+    .join('')
+    .trim();
   const extensions = EXTENSIONS_BY_MIME_TYPE[mimeType] ?? [];
   const currentExtension =
     extensions.find(candidate => safeName.toLowerCase().endsWith(candidate)) ??

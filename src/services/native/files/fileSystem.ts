@@ -4,6 +4,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  touch,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import type { RelativePath } from '../../files';
@@ -51,4 +52,6 @@ export async function moveIntoStore(
   await assertFileExists(absolutePath);
   await prepareTarget(getStoredPath(targetPath));
   await moveFile(absolutePath, getStoredPath(targetPath));
+  // A move keeps the modification time, by which stored files expire.
+  await touch(getStoredPath(targetPath), new Date());
 }
