@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { it } from 'node:test';
+import { packageJson } from './files.mjs';
+
+const { dependencies } = JSON.parse(
+  execFileSync('npx', ['react-native', 'config']),
+);
+
+const NATIVE_ENTRY_PATTERNS = { android: /^android$/, ios: /\.podspec$/ };
+const libraryNames = Object.keys(packageJson.dependencies).filter(
+  name => name !== 'react-native',
+);
+
+for (const [platform, pattern] of Object.entries(NATIVE_ENTRY_PATTERNS)) {
+  it(`autolinks exactly the runtime dependencies that have ${platform} code`, () => {
+    const expectedNames = libraryNames.filter(name =>
+      readdirSync(`node_modules/${name}`).some(entry => pattern.test(entry)),
+    );
+
+    const linkedNames = Object.keys(dependencies).filter(
+      name => dependencies[name].platforms[platform],
+    );
+
+    assert.deepEqual(linkedNames.sort(), expectedNames.sort());
+  });
+}
+
+it("omits Crashlytics' build phase, which requires Firebase's files", () => {
+  const { ios } = dependencies['@react-native-firebase/crashlytics'].platforms;
+
+  assert.deepEqual(ios.scriptPhases, []);
+});
