@@ -47,6 +47,19 @@ describe('POST /cases/:id/assign', () => {
     });
   });
 
+  it('returns no case if the assignment ends the read access of the caller', async () => {
+    const { client, ownCase } = await signInWithCase('coordinator');
+    const { id: ownerId } = await createColleague(client);
+    await server.control.setRole(client.user.id, 'officer');
+
+    const response = await postChange(client, ownCase, 'assign', { ownerId });
+
+    expect(response.json()).toEqual({
+      entryId: expect.any(String),
+      case: null,
+    });
+  });
+
   it('refuses an officer', async () => {
     const { client, ownCase } = await signInWithCase('officer');
     const { id: ownerId } = await createColleague(client);
