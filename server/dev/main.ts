@@ -1,10 +1,13 @@
+import { createDatabaseIfMissing } from './databases.ts';
 import { readDevEnvironment } from './environment.ts';
 import { waitForStopSignal } from './signals.ts';
-import { startDevStack } from './stack.ts';
 
 try {
   const stopSignal = waitForStopSignal();
   const env = readDevEnvironment();
+  // Reports an unreachable PostgreSQL before the stack's modules load, which takes seconds.
+  await createDatabaseIfMissing(env.DATABASE_URL);
+  const { startDevStack } = await import('./stack.ts');
   const stack = await startDevStack({
     port: env.PORT,
     databaseUrl: env.DATABASE_URL,

@@ -11,7 +11,7 @@ export interface ProviderTokens {
 }
 
 /** The random values that bind the provider's response to one authorization request. */
-export interface AuthorizationChecks {
+interface AuthorizationChecks {
   state: string;
   nonce: string;
   codeVerifier: string;

@@ -76,7 +76,7 @@ describe('src/server.ts', { timeout: 60_000 }, () => {
 });
 
 describe('dev/main.ts', { timeout: 60_000 }, () => {
-  it('exits and names DATABASE_URL when PostgreSQL is unreachable', async () => {
+  it('exits with one line that names DATABASE_URL when PostgreSQL is unreachable', async () => {
     const databaseUrl = new URL(server.app.config.databaseUrl);
     // A directory without a PostgreSQL socket.
     databaseUrl.searchParams.set('host', server.app.config.documentDirectory);
@@ -86,7 +86,7 @@ describe('dev/main.ts', { timeout: 60_000 }, () => {
     });
 
     expect(await exitCode).toBe(1);
-    expect(output.stderr).toMatch(/^Cannot connect .* set DATABASE_URL=.*\n$/m);
+    expect(output.stderr).toMatch(/^Cannot connect .* set DATABASE_URL=.*\n$/);
   });
 });
 
