@@ -49,7 +49,9 @@ module.exports = {
       parserOptions: { ecmaVersion: 'latest' },
     },
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
       rules: {
         '@typescript-eslint/ban-ts-comment': 'error',
         '@typescript-eslint/no-explicit-any': 'error',

@@ -15,8 +15,10 @@ test('a note added in the preview reaches the CRM without a console error', asyn
 
   await phone.press(new RegExp(reference));
   await phone.press('Add note');
-  await phone.page.getByRole('textbox').fill('Fire exits are clear.');
-  await phone.press(/^Save/);
+  await phone.page
+    .getByRole('textbox', { name: 'Note' })
+    .fill('Fire exits are clear.');
+  await phone.press('Save note');
 
   await expect
     .poll(() => crm.getCase(caseId))

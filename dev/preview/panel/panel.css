@@ -22,7 +22,7 @@ main {
 
 aside {
   flex: 0 1 660px;
-  max-height: 100dvh;
+  height: min(100dvh, 760px);
   padding-top: 16px;
   overflow-y: auto;
 }

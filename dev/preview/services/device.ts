@@ -9,7 +9,7 @@ import {
 } from '../../fakes/permission';
 import { createFakePush, type FakePush } from '../../fakes/push';
 import { createPushStream } from '../../fakes/pushStream';
-import { AIRPLANE_MODE_COOKIE } from '../airplaneMode';
+import { AIRPLANE_MODE_COOKIE } from '../airplaneMode.mts';
 
 export const SERVER_URL = `${location.origin}/api`;
 
@@ -55,6 +55,9 @@ function createAirplaneMode(): Observable<boolean> {
     const expiry = isEnabled ? '' : 'max-age=0';
     document.cookie = `${AIRPLANE_MODE_COOKIE}; path=/; ${expiry}`;
   });
+  // The offline setting of the browser's developer tools also works where the panel is hidden.
+  addEventListener('offline', () => isAirplaneMode.setValue(true));
+  addEventListener('online', () => isAirplaneMode.setValue(false));
   return isAirplaneMode;
 }
 

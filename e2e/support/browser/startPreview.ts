@@ -4,7 +4,6 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { InlineConfig } from 'vite';
-import { createViteConfig } from '../../../dev/preview/createViteConfig';
 import {
   createControlClient,
   type ControlClient,
@@ -30,6 +29,11 @@ async function findFreePort(): Promise<number> {
 export async function startPreview(
   environment: StackEnvironment = {},
 ): Promise<Preview> {
+  // These are ES modules, which a static import would convert to CommonJS.
+  const { build, preview } = await import('vite');
+  const { createViteConfig } =
+    await import('../../../dev/preview/vite.config.mts');
+
   const port = await findFreePort();
   const stack = await startTestStack({
     ...environment,
@@ -46,8 +50,6 @@ export async function startPreview(
 
   // A development build keeps React's warnings, which tests treat as failures.
   process.env.NODE_ENV = 'development';
-  // Vite is an ES module, which tsx would break by converting it for a static import.
-  const { build, preview } = await import('vite');
   await build(config);
   const previewServer = await preview(config);
 
