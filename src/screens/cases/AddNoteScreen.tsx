@@ -40,7 +40,8 @@ export const AddNoteScreen = ({
     showToast({ messageKey: 'caseDetail.note.saved', tone: 'success' });
     closeScreen();
   });
-  const isAllowed = caseView && rule?.allowedActions.includes('note');
+  // Without the rule, the note is queued and the server decides.
+  const isAllowed = caseView && (rule?.allowedActions.includes('note') ?? true);
   const hasText = !isBlank(form.text);
 
   /** A repeated tap must not also pop the screen below. */

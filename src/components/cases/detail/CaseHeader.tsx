@@ -24,7 +24,7 @@ export const CaseHeader = ({
 
   return (
     <View style={styles.header}>
-      <View>
+      <View style={styles.titles}>
         <Text variant="overline" color="primary">
           {caseView.licenceType}
         </Text>
@@ -54,6 +54,7 @@ export const CaseHeader = ({
 };
 
 const styles = StyleSheet.create({
-  header: { gap: layout.cardGap, paddingTop: spacing.xs, paddingBottom: 2 },
+  header: { gap: layout.cardGap, paddingTop: spacing.xs },
+  titles: { gap: 2 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -21,7 +21,7 @@ export const STATUS_TILE_ICONS: Record<CaseStatus, IconName> = {
 
 const KIND_APPEARANCE: Record<WriteKind, EntryAppearance> = {
   note: { icon: 'chatbubble-outline', tone: 'primary' },
-  upload: { icon: 'document-attach-outline', tone: 'stageInspection' },
+  upload: { icon: 'document-text-outline', tone: 'stageInspection' },
   assign: { icon: 'person-outline', tone: 'neutral' },
   stage: { icon: 'arrow-forward', tone: 'neutral' },
   status: { icon: 'swap-horizontal', tone: 'neutral' },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { CaseAction } from '../../../utils/caseActions';
+import { AssignSheet } from '../../team/AssignSheet';
 import { useRunAfterSheet } from '../../ui';
 import { ChangeStageSheet } from './ChangeStageSheet';
 import { ChangeStatusSheet } from './ChangeStatusSheet';
@@ -20,12 +21,12 @@ export const CaseActionSheet = ({
   action,
   formKey,
   ...sheetProps
-}: CaseActionSheetProps): ReactElement | undefined => {
+}: CaseActionSheetProps): ReactElement => {
   const navigation = useNavigation();
   const runAfterSheet = useRunAfterSheet();
   // Holds the stage comment while the user uploads a missing document.
   const [stageComment, setStageComment] = useState('');
-  const { target, onClose } = sheetProps;
+  const { target, isVisible, onClose } = sheetProps;
 
   const closeStageSheet = (): void => {
     setStageComment('');
@@ -53,6 +54,15 @@ export const CaseActionSheet = ({
       );
     case 'status':
       return <ChangeStatusSheet key={formKey} {...sheetProps} />;
+    case 'assign':
+      return (
+        <AssignSheet
+          key={formKey}
+          cases={[target]}
+          isVisible={isVisible}
+          onClose={onClose}
+        />
+      );
     case 'decision':
       return <RecordDecisionSheet key={formKey} {...sheetProps} />;
   }

@@ -52,7 +52,10 @@ export const StateChangeSheet = ({
   const saveError = form.hasFailed && (
     <Callout tone="danger" message={t('caseDetail.form.saveError')} />
   );
-  const closureWarning = selectedOption?.confirmation && (
+  const closesCase = (selectedOption ? [selectedOption] : options).every(
+    option => option.confirmation,
+  );
+  const closureWarning = closesCase && (
     <Callout
       tone="neutral"
       icon="lock-closed-outline"
