@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useUserSession } from '../context/UserSessionContext';
 import { selectOutboxItemsByCaseId } from '../store/selectors';
@@ -13,17 +13,26 @@ import { useQueryView, type QueryView } from './useQueryView';
 /** Each typed prefix is a query of its own, so searches are neither stored nor kept for long. */
 const SEARCH_OPTIONS = { meta: MEMORY_ONLY, gcTime: 60_000 };
 
+interface CaseListOptions {
+  enabled?: boolean;
+  /** Shows the rows of the previous `params` until the new ones load. */
+  keepsPreviousRows?: boolean;
+}
+
 export type CaseListResult = QueryView<CaseView[]> & {
   totalCount: number | undefined;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
+  isPlaceholderData: boolean;
+  fetchNextPage(): Promise<{ isError: boolean }>;
+  /** Does nothing at the end of the list or during a fetch. */
   loadNextPage(): void;
 };
 
 /** Returns a list that the server filters, sorts and pages, with unsent writes applied to its rows. */
 export function useCaseList(
   params: CaseListParams,
-  { enabled }: { enabled: boolean } = { enabled: true },
+  { enabled = true, keepsPreviousRows = false }: CaseListOptions = {},
 ): CaseListResult {
   const { api } = useUserSession();
   const itemsByCaseId = useAppSelector(selectOutboxItemsByCaseId);
@@ -34,6 +43,7 @@ export function useCaseList(
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     enabled,
+    placeholderData: keepsPreviousRows ? keepPreviousData : undefined,
     ...(params.search ? SEARCH_OPTIONS : {}),
   });
   const { data, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } =
@@ -57,6 +67,8 @@ export function useCaseList(
     totalCount: data?.pages[0]?.totalCount,
     hasNextPage,
     isFetchingNextPage,
+    isPlaceholderData: query.isPlaceholderData,
+    fetchNextPage,
     loadNextPage() {
       if (hasNextPage && !isFetching) {
         fetchNextPage();

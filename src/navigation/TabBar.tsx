@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { spacing } from '../theme';
 import type { TabParamList } from './routes';
@@ -13,6 +13,7 @@ export const TabBar = ({
   insets,
 }: BottomTabBarProps): ReactElement => {
   const { colors } = useTheme();
+  const focusedRoute = state.routes[state.index];
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     // Lists listen for `tabPress` to scroll to their top.
@@ -21,7 +22,7 @@ export const TabBar = ({
   }
 
   return (
-    <View
+    <Animated.View
       role="tablist"
       style={[
         styles.bar,
@@ -30,6 +31,7 @@ export const TabBar = ({
           borderColor: colors.border,
           paddingBottom: Math.max(insets.bottom, spacing.sm),
         },
+        focusedRoute && descriptors[focusedRoute.key]?.options.tabBarStyle,
       ]}
     >
       {state.routes.map((route, index) => (
@@ -41,7 +43,7 @@ export const TabBar = ({
           onPress={() => selectTab(route)}
         />
       ))}
-    </View>
+    </Animated.View>
   );
 };
 

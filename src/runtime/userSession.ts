@@ -11,6 +11,11 @@ import { createCacheStorage } from '../sync/cache/cacheStorage';
 import { createQueryClient } from '../sync/cache/createQueryClient';
 import { createQueryPersister } from '../sync/cache/queryPersister';
 import { createDrafts, type Drafts } from '../sync/drafts';
+import { createDownloader, type Downloader } from '../sync/files/downloader';
+import {
+  createFileImporter,
+  type FileImporter,
+} from '../sync/files/fileImporter';
 import { createOutbox, type Outbox } from '../sync/outbox/outbox';
 import type { SyncContext } from '../sync/syncContext';
 import { startSyncTriggers } from '../sync/syncTriggers';
@@ -30,6 +35,8 @@ export interface SessionDependencies extends Pick<
 export interface UserSession extends SyncContext {
   outbox: Outbox;
   drafts: Drafts;
+  importer: FileImporter;
+  downloader: Downloader;
   /** Call it once the store names this user as signed in. */
   startSync(): void;
   close(): void;
@@ -72,11 +79,14 @@ export function createUserSession(
     }),
   };
   const outbox = createOutbox(context);
+  const drafts = createDrafts(context, outbox);
 
   return {
     ...context,
     outbox,
-    drafts: createDrafts(context, outbox),
+    drafts,
+    importer: createFileImporter(context, drafts),
+    downloader: createDownloader(context),
     startSync() {
       // In this order, a reconnect requeues failed items before the next item is chosen.
       startSyncTriggers(context, outbox);

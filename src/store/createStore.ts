@@ -9,7 +9,9 @@ import {
 } from 'redux-persist';
 import type { KeyValueStorage } from '../services/storage';
 import { clockSlice } from './clockSlice';
+import { downloadsSlice } from './downloadsSlice';
 import { draftsSlice } from './draftsSlice';
+import { importsSlice } from './importsSlice';
 import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
@@ -22,7 +24,9 @@ const STATE_VERSION = 1;
 
 const rootReducer = combineReducers({
   clock: clockSlice.reducer,
+  downloads: downloadsSlice.reducer,
   drafts: draftsSlice.reducer,
+  imports: importsSlice.reducer,
   outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
