@@ -1,5 +1,6 @@
 import Type, { type Static } from 'typebox';
 import {
+  createNullableString,
   createRef,
   createStringEnum,
   DateTime,
@@ -26,10 +27,15 @@ export const Notice = Type.Object(
     event: createRef(NoticeEvent),
     title: Type.String(),
     body: Type.String(),
+    newValue: createNullableString(),
     createdAt: DateTime,
     readAt: NullableDateTime,
   },
-  { $id: 'Notice' },
+  {
+    $id: 'Notice',
+    description:
+      '`newValue` is the new stage or status, and null for other events.',
+  },
 );
 export type Notice = Static<typeof Notice>;
 
