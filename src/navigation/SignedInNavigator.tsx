@@ -5,6 +5,9 @@ import { useRuntime } from '../context/RuntimeContext';
 import { UserSessionContext } from '../context/UserSessionContext';
 import { AddNoteScreen } from '../screens/cases/AddNoteScreen';
 import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
+import { CameraScreen } from '../screens/documents/CameraScreen';
+import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
+import { UploadScreen } from '../screens/documents/UploadScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -31,6 +34,13 @@ export const SignedInNavigator = (): ReactElement | null => {
           <Stack.Screen
             name="AddNote"
             component={AddNoteScreen}
+            options={FORM_OPTIONS}
+          />
+          <Stack.Screen name="Documents" component={DocumentsScreen} />
+          <Stack.Screen name="Upload" component={UploadScreen} />
+          <Stack.Screen
+            name="Camera"
+            component={CameraScreen}
             options={FORM_OPTIONS}
           />
         </Stack.Navigator>
