@@ -40,16 +40,14 @@ async function applyFilter(app, filterName, optionName) {
 }
 
 function queueNote(phone, target) {
-  return phone.runtime.session
-    .getUserSession()
-    .outbox.enqueueWrites([
-      {
-        id: randomUUID(),
-        target,
-        kind: 'note',
-        payload: { text: 'Exits are clear.' },
-      },
-    ]);
+  return phone.runtime.session.getUserSession().outbox.enqueueWrites([
+    {
+      id: randomUUID(),
+      target,
+      kind: 'note',
+      payload: { text: 'Exits are clear.' },
+    },
+  ]);
 }
 
 describe('the list', () => {
@@ -251,6 +249,17 @@ describe('filters', () => {
     await app.press('Done');
 
     await expectTitles(app, ['Within']);
+  });
+
+  it('keeps the previous due filter when the date picker is cancelled', async () => {
+    const { app } = await openMyCases({});
+    await app.press('Due');
+    await app.press('Overdue');
+
+    await app.press('From');
+    fireEvent(await app.findByTestId('date-picker'), 'dismiss');
+
+    expect(await app.findControl('Overdue')).toBeChecked();
   });
 
   it('sorts by last update', async () => {

@@ -22,6 +22,9 @@ export const EmptyState = ({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 320,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,

@@ -15,6 +15,8 @@ import {
 } from '../../theme';
 import { getTextDirectionStyle } from '../../utils/textDirection';
 
+const LARGE_VARIANTS: TextVariant[] = ['display', 'largeTitle', 'title'];
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -31,7 +33,7 @@ export const Text = ({
   ...textProps
 }: TextProps): ReactElement => {
   const { colors } = useTheme();
-  const isLarge = variant === 'display' || variant === 'largeTitle';
+  const isLarge = LARGE_VARIANTS.includes(variant);
 
   return (
     <NativeText

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingStart: spacing.md,
     paddingVertical: spacing.lg,
   },
   name: { marginTop: 20, marginBottom: spacing.xs },

@@ -52,49 +52,51 @@ export const CaseFilterBar = ({
           onChangeText={search => onChange({ search })}
         />
       )}
-      <View style={styles.controls}>
-        <ScrollView
-          horizontal
-          alwaysBounceHorizontal={false}
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.chips}
-        >
-          {children}
-          <MultiSelectFilter
-            label={t('caseList.filters.stage')}
-            title={t('caseList.filters.stageTitle')}
-            options={STAGES.map(value => ({
-              value,
-              label: t(`common.stages.${value}`),
-              ...STAGE_APPEARANCE[value],
-            }))}
-            values={filters.stages}
-            onChange={stages => onChange({ stages })}
-          />
-          <MultiSelectFilter
-            label={t('caseList.filters.status')}
-            title={t('caseList.filters.statusTitle')}
-            options={STATUSES.map(value => ({
-              value,
-              label: t(`common.statuses.${value}`),
-              ...STATUS_APPEARANCE[value],
-            }))}
-            values={filters.statuses}
-            onChange={statuses => onChange({ statuses })}
-          />
-          <DueDateFilter
-            due={filters.due}
-            now={now}
-            onChange={due => onChange({ due })}
-          />
-        </ScrollView>
-        <SortControl
-          sort={filters.sort}
-          isCompact={hasWideChips || width / fontScale < MIN_EXPANDED_WIDTH}
-          onChange={sort => onChange({ sort })}
+
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.controls}
+      >
+        {children}
+        <MultiSelectFilter
+          label={t('caseList.filters.stage')}
+          title={t('caseList.filters.stageTitle')}
+          options={STAGES.map(value => ({
+            value,
+            label: t(`common.stages.${value}`),
+            ...STAGE_APPEARANCE[value],
+          }))}
+          values={filters.stages}
+          onChange={stages => onChange({ stages })}
         />
-      </View>
+        <MultiSelectFilter
+          label={t('caseList.filters.status')}
+          title={t('caseList.filters.statusTitle')}
+          options={STATUSES.map(value => ({
+            value,
+            label: t(`common.statuses.${value}`),
+            ...STATUS_APPEARANCE[value],
+          }))}
+          values={filters.statuses}
+          onChange={statuses => onChange({ statuses })}
+        />
+        <DueDateFilter
+          due={filters.due}
+          now={now}
+          onChange={due => onChange({ due })}
+        />
+        <View style={styles.sort}>
+          <SortControl
+            sort={filters.sort}
+            isCompact={hasWideChips || width / fontScale < MIN_EXPANDED_WIDTH}
+            onChange={sort => onChange({ sort })}
+          />
+        </View>
+      </ScrollView>
     </View>
   );
 };
@@ -105,11 +107,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  // The chips scroll to the screen's edge.
+  // The controls scroll to the screen's edges.
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   controls: {
-    flexDirection: 'row',
+    flexGrow: 1,
     alignItems: 'center',
-    marginStart: -spacing.lg,
+    gap: 6,
+    paddingHorizontal: spacing.lg,
   },
-  chips: { gap: 6, paddingStart: spacing.lg },
+  sort: { flexGrow: 1, alignItems: 'flex-end' },
 });

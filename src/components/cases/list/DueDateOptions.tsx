@@ -12,6 +12,12 @@ import {
 
 const BOUNDS = ['from', 'to'] as const;
 
+interface BoundEdit {
+  bound: keyof DueRange;
+  initialDate: Date;
+  previousDue: DueFilter | undefined;
+}
+
 export interface DueDateOptionsProps {
   due: DueFilter | undefined;
   now: number;
@@ -25,13 +31,25 @@ export const DueDateOptions = ({
 }: DueDateOptionsProps): ReactElement => {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
-  const [editedBound, setEditedBound] = useState<keyof DueRange>();
+  const [edit, setEdit] = useState<BoundEdit>();
   const range = typeof due === 'object' ? due : {};
+
+  // The iOS calendar reports no tap on its highlighted date, so that date applies as it opens.
+  const startEdit = (bound: keyof DueRange): void => {
+    const time = range[bound] ?? range.from ?? Math.min(range.to ?? now, now);
+    setEdit({ bound, initialDate: new Date(time), previousDue: due });
+    onChange(setRangeBound(range, bound, time));
+  };
+
+  const endEdit = (nextDue: DueFilter | undefined): void => {
+    setEdit(undefined);
+    onChange(nextDue);
+  };
 
   return (
     <>
       {/* The inline calendar of iOS needs the presets' space. */}
-      {!editedBound && (
+      {!edit && (
         <ListCard role="radiogroup">
           {DUE_PRESETS.map(preset => (
             <OptionRow
@@ -49,8 +67,8 @@ export const DueDateOptions = ({
             <ListRow
               key={bound}
               title={t(`caseList.due.${bound}`)}
-              titleColor={bound === editedBound ? 'primary' : 'text'}
-              titleWeight={bound === editedBound ? 'semibold' : 'regular'}
+              titleColor={bound === edit?.bound ? 'primary' : 'text'}
+              titleWeight={bound === edit?.bound ? 'semibold' : 'regular'}
               value={
                 range[bound] === undefined
                   ? t('caseList.due.anyDate')
@@ -58,21 +76,20 @@ export const DueDateOptions = ({
               }
               trailing={<Icon name="calendar-outline" color="primary" />}
               onPress={() =>
-                setEditedBound(bound === editedBound ? undefined : bound)
+                bound === edit?.bound ? endEdit(due) : startEdit(bound)
               }
             />
           ))}
         </ListCard>
       </Section>
-      {editedBound && (
+      {edit && (
         <DatePicker
-          key={editedBound}
-          value={new Date(range[editedBound] ?? range.from ?? now)}
-          onSelect={date => {
-            onChange(setRangeBound(range, editedBound, date.getTime()));
-            setEditedBound(undefined);
-          }}
-          onDismiss={() => setEditedBound(undefined)}
+          key={edit.bound}
+          value={edit.initialDate}
+          onSelect={date =>
+            endEdit(setRangeBound(range, edit.bound, date.getTime()))
+          }
+          onDismiss={() => endEdit(edit.previousDue)}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   BottomSheet,
   Button,
@@ -35,6 +36,7 @@ export const SortControl = ({
         <IconButton
           icon="swap-vertical-outline"
           tone="primary"
+          style={styles.iconButton}
           label={accessibleName}
           onPress={sheet.open}
         />
@@ -71,3 +73,8 @@ export const SortControl = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  // Aligns the visible circle, not its larger touch target, with the gutter.
+  iconButton: { marginHorizontal: -5 },
+});

@@ -31,6 +31,7 @@ export function useDragToClose(
 
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
+      onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_event, { dy }) =>
         progress.setValue(1 - Math.max(dy, 0) / latest.current.sheetHeight),
       onPanResponderRelease: (_event, { dy, vy }) => {
