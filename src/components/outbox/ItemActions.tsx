@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUserSession } from '../../context/UserSessionContext';
+import { useShowToast } from '../../hooks/storeHooks';
+import { layout } from '../../theme';
+import type { OutboxItem } from '../../types/outbox';
+import { CopyButton } from '../cases/detail/CopyButton';
+import type { UploadItem } from '../documents/caseFiles';
+import { Button, useRunAfterSheet } from '../ui';
+import { getTypedText } from './itemText';
+import { canRetry, type SendStatus } from './sendStatus';
+
+interface ItemActionsProps {
+  item: OutboxItem;
+  status: SendStatus;
+  onDiscard(): void;
+  onClose(): void;
+}
+
+export const ItemActions = ({
+  item,
+  status,
+  onDiscard,
+  onClose,
+}: ItemActionsProps): ReactElement => {
+  const { t } = useTranslation();
+  const { outbox, services } = useUserSession();
+  const runAfterSheet = useRunAfterSheet();
+  const showToast = useShowToast();
+  const text = getTypedText(item);
+
+  const shareFile = ({ localFilePath, payload }: UploadItem): void => {
+    const { fileName, mimeType } = payload;
+    onClose();
+    runAfterSheet(() =>
+      services.files
+        .shareFile({ path: localFilePath, fileName, mimeType })
+        .catch(() =>
+          showToast({ messageKey: 'outbox.shareError', tone: 'error' }),
+        ),
+    );
+  };
+
+  return (
+    <>
+      {(canRetry(status) || status === 'sending') && (
+        <Button
+          label={t(
+            canRetry(status) ? 'common.retry' : 'outbox.statuses.sending',
+          )}
+          isBusy={status === 'sending'}
+          onPress={() => outbox.retryItems([item.id])}
+        />
+      )}
+      <View style={styles.row}>
+        {text ? (
+          <CopyButton
+            variant="soft"
+            label={t('outbox.copy')}
+            text={text}
+            style={styles.button}
+          />
+        ) : null}
+        {item.kind === 'upload' && item.lastError !== 'file_missing' && (
+          <Button
+            variant="soft"
+            icon="share-outline"
+            label={t('outbox.share')}
+            style={styles.button}
+            onPress={() => shareFile(item)}
+          />
+        )}
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t('common.discard')}
+          style={styles.button}
+          onPress={onDiscard}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: layout.cardGap },
+  button: { flexGrow: 1, minWidth: '45%' },
+});
