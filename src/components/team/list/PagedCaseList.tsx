@@ -1,0 +1,77 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
+import { queryKeys } from '../../../sync/cache/queryKeys';
+import type { CaseView } from '../../../types/outbox';
+import { CaseListSkeleton } from '../../cases/list/CaseListSkeleton';
+import { ErrorState, useScrollProps } from '../../ui';
+import { NextPageFooter } from './NextPageFooter';
+import type { TeamCases } from './useTeamCases';
+
+interface PagedCaseListProps {
+  list: TeamCases;
+  emptyState: ReactElement;
+  renderCase(caseView: CaseView): ReactElement;
+}
+
+export const PagedCaseList = ({
+  list,
+  emptyState,
+  renderCase,
+}: PagedCaseListProps): ReactElement => {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const listRef = useRef<FlatList<CaseView>>(null);
+  // The counts shown with a list come from other mounted lists.
+  const scrollProps = useScrollProps(() =>
+    queryClient.refetchQueries({
+      queryKey: queryKeys.caseLists,
+      type: 'active',
+    }),
+  );
+  useRefetchOnFocus(queryKeys.caseLists);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list.listKey]);
+
+  const renderEmptyState = (): ReactElement => {
+    if (list.status === 'loading' || list.isPlaceholderData) {
+      return <CaseListSkeleton />;
+    }
+    return list.status === 'ready' ? (
+      emptyState
+    ) : (
+      <ErrorState
+        title={t('team.list.loadError')}
+        isOffline={list.status === 'offline'}
+        isRetrying={list.isFetching}
+        onRetry={list.refetch}
+      />
+    );
+  };
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={list.cases}
+      renderItem={({ item }) => renderCase(item)}
+      onEndReached={list.loadNextPage}
+      onScrollBeginDrag={Keyboard.dismiss}
+      ListEmptyComponent={list.hasNextPage ? null : renderEmptyState()}
+      ListFooterComponent={<NextPageFooter list={list} />}
+      // Few mounted cards keep Select all cheap.
+      windowSize={7}
+      style={list.isPlaceholderData && styles.outdated}
+      {...scrollProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  outdated: { opacity: 0.6 },
+});

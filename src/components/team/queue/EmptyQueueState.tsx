@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoMatchesState } from '../../cases/list/NoMatchesState';
+import { EmptyState } from '../../ui';
+import type { QueueFilters } from './useQueueFilters';
+
+interface EmptyQueueStateProps {
+  queue: QueueFilters;
+}
+
+export const EmptyQueueState = ({
+  queue,
+}: EmptyQueueStateProps): ReactElement => {
+  const { t } = useTranslation();
+
+  if (queue.isFiltered) {
+    return <NoMatchesState onClearFilters={queue.clearFilters} />;
+  }
+  return queue.scope === 'unassigned' ? (
+    <EmptyState
+      icon="checkmark-done"
+      tone="success"
+      title={t('team.queue.allAssignedTitle')}
+      message={t('team.queue.allAssignedMessage')}
+      action={{
+        label: t('team.queue.showTeam'),
+        onPress: () => queue.selectScope('team'),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon="people-outline"
+      title={t('team.queue.noCasesTitle')}
+      message={t('team.queue.noCasesMessage')}
+    />
+  );
+};

@@ -1,0 +1,79 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CaseFilterBar } from '../../components/cases/list/CaseFilterBar';
+import { AssignableCaseList } from '../../components/team/list/AssignableCaseList';
+import { CaseCountHeader } from '../../components/team/list/CaseCountHeader';
+import { SelectionHeader } from '../../components/team/list/SelectionHeader';
+import { useCaseSelection } from '../../components/team/list/useCaseSelection';
+import { useTeamCases } from '../../components/team/list/useTeamCases';
+import { EmptyQueueState } from '../../components/team/queue/EmptyQueueState';
+import { OwnerFilter } from '../../components/team/queue/OwnerFilter';
+import { ScopeControl } from '../../components/team/queue/ScopeControl';
+import { useQueueFilters } from '../../components/team/queue/useQueueFilters';
+import { LargeHeader, OfflineBanner, Screen } from '../../components/ui';
+import { useIsOnline, useProfile } from '../../hooks/storeHooks';
+import { useServerTime } from '../../hooks/useServerTime';
+import type { TabParamList } from '../../navigation/routes';
+
+export const TeamQueueScreen = ({
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'TeamQueue'>): ReactElement => {
+  const { t } = useTranslation();
+  const { teamName } = useProfile();
+  const isOnline = useIsOnline();
+  const now = useServerTime();
+  const queue = useQueueFilters(now);
+  const list = useTeamCases(queue.params);
+  const selection = useCaseSelection(list);
+  const isWholeTeam = queue.scope === 'team';
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      tabBarStyle: { display: selection.isActive ? 'none' : 'flex' },
+    });
+  }, [navigation, selection.isActive]);
+
+  return (
+    <Screen>
+      {!isOnline && <OfflineBanner savedAt={list.updatedAt} now={now} />}
+      {selection.isActive ? (
+        <SelectionHeader selection={selection} />
+      ) : (
+        <LargeHeader
+          title={t('tabs.TeamQueue')}
+          subtitle={teamName}
+          action={
+            list.hasAssignableCases
+              ? {
+                  label: t('team.selection.start'),
+                  onPress: selection.resetSelection,
+                }
+              : undefined
+          }
+        />
+      )}
+      <ScopeControl scope={queue.scope} onChange={queue.selectScope} />
+      <CaseFilterBar
+        filters={queue.filters}
+        now={now}
+        onChange={queue.updateFilters}
+        isSearchHidden={selection.isActive && queue.filters.search === ''}
+      >
+        {isWholeTeam && (
+          <OwnerFilter owner={queue.owner} onChange={queue.selectOwner} />
+        )}
+      </CaseFilterBar>
+      {(queue.isFiltered || selection.isActive) && (
+        <CaseCountHeader list={list} selection={selection} />
+      )}
+      <AssignableCaseList
+        list={list}
+        selection={selection}
+        now={now}
+        isOwnerShown={isWholeTeam}
+        emptyState={<EmptyQueueState queue={queue} />}
+      />
+    </Screen>
+  );
+};
