@@ -8,6 +8,7 @@ import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CameraScreen } from '../screens/documents/CameraScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { UploadScreen } from '../screens/documents/UploadScreen';
+import { FilteredCasesScreen } from '../screens/team/FilteredCasesScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -43,6 +44,7 @@ export const SignedInNavigator = (): ReactElement | null => {
             component={CameraScreen}
             options={FORM_OPTIONS}
           />
+          <Stack.Screen name="FilteredCases" component={FilteredCasesScreen} />
         </Stack.Navigator>
       </QueryClientProvider>
     </UserSessionContext>

@@ -3,7 +3,11 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useProfile } from '../hooks/storeHooks';
 import { MyCasesScreen } from '../screens/cases/MyCasesScreen';
+import { DashboardScreen } from '../screens/team/DashboardScreen';
+import { TeamQueueScreen } from '../screens/team/TeamQueueScreen';
+import { canViewDashboard, canViewTeam } from '../utils/roles';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -15,6 +19,8 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export const TabNavigator = (): ReactElement => {
+  const { role } = useProfile();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -22,6 +28,12 @@ export const TabNavigator = (): ReactElement => {
       tabBar={renderTabBar}
     >
       <Tab.Screen name="MyCases" component={MyCasesScreen} />
+      {canViewTeam(role) && (
+        <Tab.Screen name="TeamQueue" component={TeamQueueScreen} />
+      )}
+      {canViewDashboard(role) && (
+        <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      )}
     </Tab.Navigator>
   );
 };
