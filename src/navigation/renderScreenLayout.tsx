@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
+import { RouteErrorBoundary } from '../components/RouteErrorBoundary';
 
 export function renderScreenLayout({
   children,
 }: {
   children: ReactElement;
 }): ReactElement {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return <RouteErrorBoundary>{children}</RouteErrorBoundary>;
 }
