@@ -1,4 +1,5 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import {
   createCase,
   createPhone,
@@ -157,6 +158,48 @@ describe('an account without a licensing role', () => {
     await app.press('Sign out');
 
     expect(await app.findControl(SIGN_IN)).toBeEnabled();
+  });
+});
+
+describe('a user who loses their role with unsent work', () => {
+  async function removeRoleWithUnsentNote() {
+    const user = await createUser('officer');
+    const target = await createCase(user);
+    const { app, phone } = await signInAs(user);
+    await app.findByText(/saved for offline ·/);
+    phone.setAirplaneMode(true);
+    await phone.runtime.session
+      .getUserSession()
+      .outbox.enqueueWrites([
+        { id: randomUUID(), target, kind: 'note', payload: { text: 'Seen.' } },
+      ]);
+    await crm.setRole(user.id, null);
+    // The role is read again when a 401 makes the app refresh its session.
+    phone.network.failRequest('/notes', 401);
+    phone.setAirplaneMode(false);
+    await app.findByText('No access. Contact your administrator.');
+    return { app, user, target };
+  }
+
+  it('is warned before signing out', async () => {
+    const { app } = await removeRoleWithUnsentNote();
+
+    await app.press('Sign out');
+
+    expect(
+      await app.findByText('1 change has not been sent'),
+    ).toBeOnTheScreen();
+  });
+
+  it('sends the work by signing in again once the role is restored', async () => {
+    const { app, user, target } = await removeRoleWithUnsentNote();
+    await crm.setRole(user.id, 'officer');
+
+    await app.press('Sign in again');
+
+    await waitFor(async () =>
+      expect((await crm.getCase(target.id)).timeline).toHaveLength(1),
+    );
   });
 });
 
