@@ -25,7 +25,7 @@ export function useSendStatus(item: OutboxItem): {
     [clock, retryAt, tickCount],
   );
 
-  const seconds =
-    retryAt && Math.max(1, Math.ceil((retryAt - clock.getTime()) / SECOND_MS));
+  const remainingMs = retryAt ? retryAt - clock.getTime() : 0;
+  const seconds = Math.max(1, Math.ceil(remainingMs / SECOND_MS));
   return { status, label: t(`outbox.statuses.${status}`, { seconds }) };
 }
