@@ -10,6 +10,7 @@ import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { UploadScreen } from '../screens/documents/UploadScreen';
 import { FilteredCasesScreen } from '../screens/team/FilteredCasesScreen';
 import { renderScreenLayout } from './renderScreenLayout';
+import { renderStackLayout } from './renderStackLayout';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -29,6 +30,7 @@ export const SignedInNavigator = (): ReactElement | null => {
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
           screenLayout={renderScreenLayout}
+          layout={renderStackLayout}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />

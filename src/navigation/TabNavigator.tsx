@@ -4,7 +4,9 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useProfile } from '../hooks/storeHooks';
+import { useUnreadCount } from '../hooks/useUnreadCount';
 import { MyCasesScreen } from '../screens/cases/MyCasesScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { DashboardScreen } from '../screens/team/DashboardScreen';
 import { TeamQueueScreen } from '../screens/team/TeamQueueScreen';
 import { canViewDashboard, canViewTeam } from '../utils/roles';
@@ -20,6 +22,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export const TabNavigator = (): ReactElement => {
   const { role } = useProfile();
+  const unreadCount = useUnreadCount();
 
   return (
     <Tab.Navigator
@@ -34,6 +37,11 @@ export const TabNavigator = (): ReactElement => {
       {canViewDashboard(role) && (
         <Tab.Screen name="Dashboard" component={DashboardScreen} />
       )}
+      <Tab.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{ tabBarBadge: unreadCount }}
+      />
     </Tab.Navigator>
   );
 };
