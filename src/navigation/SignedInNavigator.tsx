@@ -8,6 +8,7 @@ import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CameraScreen } from '../screens/documents/CameraScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { UploadScreen } from '../screens/documents/UploadScreen';
+import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
 import { FilteredCasesScreen } from '../screens/team/FilteredCasesScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import { renderStackLayout } from './renderStackLayout';
@@ -47,6 +48,7 @@ export const SignedInNavigator = (): ReactElement | null => {
             options={FORM_OPTIONS}
           />
           <Stack.Screen name="FilteredCases" component={FilteredCasesScreen} />
+          <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         </Stack.Navigator>
       </QueryClientProvider>
     </UserSessionContext>

@@ -3,12 +3,15 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useProfile } from '../hooks/storeHooks';
+import { useAppSelector, useProfile } from '../hooks/storeHooks';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import { MyCasesScreen } from '../screens/cases/MyCasesScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { DashboardScreen } from '../screens/team/DashboardScreen';
 import { TeamQueueScreen } from '../screens/team/TeamQueueScreen';
+import { selectOutboxItems } from '../store/selectors';
+import { needsAttention } from '../sync/outbox/itemRules';
 import { canViewDashboard, canViewTeam } from '../utils/roles';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { TabParamList } from './routes';
@@ -23,6 +26,9 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export const TabNavigator = (): ReactElement => {
   const { role } = useProfile();
   const unreadCount = useUnreadCount();
+  const attentionCount = useAppSelector(
+    state => selectOutboxItems(state).filter(needsAttention).length,
+  );
 
   return (
     <Tab.Navigator
@@ -41,6 +47,11 @@ export const TabNavigator = (): ReactElement => {
         name="Notifications"
         component={NotificationsScreen}
         options={{ tabBarBadge: unreadCount }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ tabBarBadge: attentionCount }}
       />
     </Tab.Navigator>
   );
