@@ -45,9 +45,9 @@ export const caseDetail = {
   unsent: {
     conflict: 'Your change wasn’t applied',
     conflictHint: 'See what changed, then decide',
-    failed_one: '{{count, number}} change couldn’t be sent.',
-    failed_other: '{{count, number}} changes couldn’t be sent.',
-    failedHint: 'Still on this phone. See why',
+    failed_one: '{{count, number}} change couldn’t be sent',
+    failed_other: '{{count, number}} changes couldn’t be sent',
+    failedHint: 'See why and what to do next',
     noteDraft: 'Draft note',
     uploadDrafts_one: '{{count, number}} file not uploaded yet',
     uploadDrafts_other: '{{count, number}} files not uploaded yet',

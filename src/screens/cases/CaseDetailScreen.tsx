@@ -18,6 +18,7 @@ import {
   CaseActionSheet,
   type ActionRequest,
 } from '../../components/cases/sheets/CaseActionSheet';
+import { OutboxItemSheet } from '../../components/outbox/OutboxItemSheet';
 import {
   OfflineBanner,
   Screen,
@@ -110,6 +111,11 @@ export const CaseDetailScreen = ({
           onClose={actionSheet.close}
         />
       )}
+      <OutboxItemSheet
+        itemId={itemSheet.value}
+        isVisible={itemSheet.isVisible && isFocused}
+        onClose={itemSheet.close}
+      />
     </Screen>
   );
 };
