@@ -4,8 +4,6 @@ import {
   ScrollView,
   StyleSheet,
   type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { layout, spacing } from '../../theme';
@@ -45,23 +43,17 @@ export function useScrollProps(onRefresh?: RefreshHandler): ScrollProps {
 interface ScrollBodyProps {
   children: ReactNode;
   onRefresh?: RefreshHandler;
-  contentStyle?: StyleProp<ViewStyle>;
 }
 
 export const ScrollBody = ({
   children,
   onRefresh,
-  contentStyle,
 }: ScrollBodyProps): ReactElement => {
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
 
   return (
     <ScrollView
-      contentContainerStyle={[
-        contentContainerStyle,
-        styles.stack,
-        contentStyle,
-      ]}
+      contentContainerStyle={[contentContainerStyle, styles.stack]}
       {...scrollProps}
     >
       {children}

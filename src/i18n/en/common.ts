@@ -9,7 +9,6 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   openSettings: 'Open settings',
-  pending: 'Pending',
   retry: 'Retry',
   signOut: 'Sign out',
   today: 'Today',

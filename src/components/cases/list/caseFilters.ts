@@ -55,7 +55,7 @@ export function hasActiveFilters({
 }
 
 /** Returns the stages to request. None means all but Closed, which would hide every decided case. */
-export function getRequestedStages({ stages, statuses }: CaseFilters): Stage[] {
+function getRequestedStages({ stages, statuses }: CaseFilters): Stage[] {
   const hasDecision = statuses.some(status =>
     DECISION_STATUSES.includes(status),
   );

@@ -1,5 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  useEffect,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 import { spacing } from '../../../theme';
 import { ActionBar } from '../ActionBar';
 
@@ -15,19 +27,39 @@ export const SheetBody = ({
   toolbar,
   footer,
   children,
-}: SheetBodyProps): ReactElement => (
-  <>
-    {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
-    <ActionBar isTransparent>{footer}</ActionBar>
-  </>
-);
+}: SheetBodyProps): ReactElement => {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<ComponentRef<typeof View>>(null);
+
+  // The keyboard shrinks the scroll view, and iOS does not keep the focused field in view.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (contentRef.current) {
+        TextInput.State.currentlyFocusedInput()?.measureLayout(
+          contentRef.current,
+          (_x, y) => scrollRef.current?.scrollTo({ y: y - spacing.xs }),
+        );
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <>
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      <ScrollView
+        ref={scrollRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View ref={contentRef} style={styles.content}>
+          {children}
+        </View>
+      </ScrollView>
+      <ActionBar isTransparent>{footer}</ActionBar>
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
