@@ -23,6 +23,7 @@ export function createDevConfig(variables: Record<string, string>): Config {
     PUBLIC_URL: 'http://localhost',
     APP_REDIRECT_URIS: `${PHONE_REDIRECT_URI},${previewUrl}/auth-callback.html`,
     TOKEN_ENCRYPTION_KEY: randomBytes(32).toString('hex'),
+    CRM_WEBHOOK_SECRET: randomBytes(32).toString('hex'),
     ...variables,
   });
 }

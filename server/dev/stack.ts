@@ -16,6 +16,7 @@ import {
   type IdentityProvider,
 } from './identity-provider/index.ts';
 import { createSeedData } from './seed/index.ts';
+import { insertSeedNotices } from './seed/notices.ts';
 import { startServerInstance, type ServerInstance } from './server-instance.ts';
 
 export interface DevStackOptions {
@@ -97,8 +98,16 @@ export async function startDevStack(
       return instance;
     };
 
+    const { app, serverUrl } = await startInstance({ port: getPort(0) });
+    await insertSeedNotices(app.db, seed);
+    fakeCrm.setWebhookTarget({
+      url: `${serverUrl}/crm/events`,
+      secret: app.config.crmWebhookSecret,
+    });
+
     return {
-      ...(await startInstance({ port: getPort(0) })),
+      app,
+      serverUrl,
       crmUrl,
       identityUrl: identityProvider.url,
       fakeCrm,

@@ -12,6 +12,8 @@ import type { Config } from './config.ts';
 import type { CrmClient } from './crm/crm-client.ts';
 import { documentRoutes } from './documents/routes.ts';
 import { healthRoutes } from './health/routes.ts';
+import { noticeRoutes } from './notices/routes.ts';
+import { webhookRoutes } from './notices/webhook-routes.ts';
 import { compressionPlugin } from './plugins/compression.ts';
 import { databasePlugin } from './plugins/database.ts';
 import {
@@ -26,6 +28,8 @@ import { openApiPlugin } from './plugins/openapi.ts';
 import { rateLimitPlugin } from './plugins/rate-limit.ts';
 import { responseHeadersPlugin } from './plugins/response-headers.ts';
 import { validationPlugin } from './plugins/validation.ts';
+import { pushDeliveryPlugin } from './push/delivery.ts';
+import { deviceRoutes, streamRoutes } from './push/routes.ts';
 import { teamRoutes } from './team/routes.ts';
 
 declare module 'fastify' {
@@ -82,8 +86,11 @@ export async function buildApp({
   await app.register(rateLimitPlugin);
   await app.register(databasePlugin);
   await app.register(authStoresPlugin);
+  await app.register(pushDeliveryPlugin);
 
   await app.register(healthRoutes);
+  // Exempt from load shedding, because the CRM retries only once.
+  await app.register(webhookRoutes);
   await app.register(registerApiRoutes);
   return app;
 }
@@ -92,6 +99,7 @@ async function registerApiRoutes(app: FastifyInstance): Promise<void> {
   await app.register(loadSheddingPlugin);
   await app.register(versionGatePlugin);
   await app.register(registerPublicRoutes);
+  await app.register(streamRoutes);
   await app.register(registerAuthenticatedRoutes);
 }
 
@@ -109,4 +117,6 @@ async function registerAuthenticatedRoutes(
   await app.register(caseRoutes);
   await app.register(documentRoutes);
   await app.register(teamRoutes);
+  await app.register(noticeRoutes);
+  await app.register(deviceRoutes);
 }

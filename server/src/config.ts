@@ -1,6 +1,7 @@
 import { envSchema } from 'env-schema';
 import Type, { type Static } from 'typebox';
 import { createStringEnum } from './http/schemas.ts';
+import { loadApnsConfig, type ApnsConfig } from './push/apns-config.ts';
 
 /** Tokens travel to these addresses, so plain HTTP is accepted on loopback only. */
 const SecureUrl = Type.String({
@@ -23,6 +24,7 @@ const Environment = Type.Object({
   CRM_URL: SecureUrl,
   // A write makes two round trips, and the app times out after 20 s.
   CRM_TIMEOUT_MS: Type.Integer({ minimum: 1, default: 8000 }),
+  CRM_WEBHOOK_SECRET: Type.String({ pattern: '^[!-~]{32,}$' }),
   OIDC_ISSUER: SecureUrl,
   OIDC_CLIENT_ID: RequiredText,
   OIDC_CLIENT_SECRET: RequiredText,
@@ -62,6 +64,7 @@ export interface Config {
   documentDirectory: string;
   crmUrl: string;
   crmTimeoutMs: number;
+  crmWebhookSecret: string;
   oidcIssuer: string;
   oidcClientId: string;
   oidcClientSecret: string;
@@ -77,6 +80,8 @@ export interface Config {
   metricsHost: string;
   metricsPort: number;
   logLevel: string;
+  /** Null disables push to iOS. */
+  apns: ApnsConfig | null;
 }
 
 /** Throws an error that names every missing or invalid variable, without its value. */
@@ -96,6 +101,7 @@ export function loadConfig(variables: NodeJS.ProcessEnv): Config {
     documentDirectory: env.DOCUMENT_DIRECTORY,
     crmUrl: trimTrailingSlash(env.CRM_URL),
     crmTimeoutMs: env.CRM_TIMEOUT_MS,
+    crmWebhookSecret: env.CRM_WEBHOOK_SECRET,
     oidcIssuer: env.OIDC_ISSUER,
     oidcClientId: env.OIDC_CLIENT_ID,
     oidcClientSecret: env.OIDC_CLIENT_SECRET,
@@ -111,6 +117,7 @@ export function loadConfig(variables: NodeJS.ProcessEnv): Config {
     metricsHost: env.METRICS_HOST,
     metricsPort: env.METRICS_PORT,
     logLevel: env.LOG_LEVEL,
+    apns: loadApnsConfig(variables),
   };
 }
 

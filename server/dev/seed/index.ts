@@ -11,7 +11,7 @@ import { TEAMS, USERS } from './users.ts';
 const RANDOM_SEED = 4817;
 
 /** Further cases have no notes or documents, which keeps a large seed fast and off the disk. */
-const DETAILED_CASE_COUNT = 150;
+export const DETAILED_CASE_COUNT = 150;
 
 const SCRIPTED_CASES = [...OFFICER_CASES, ...UNASSIGNED_CASES];
 

@@ -7,6 +7,8 @@ import type {
   WriteContext,
 } from '../crm/crm-client.ts';
 import { HttpError } from '../http/errors.ts';
+import { convertEntryToEvent } from '../notices/entry-event.ts';
+import { publishNotices } from '../notices/publish-notices.ts';
 import type { WriteCommand } from './commands.ts';
 import { parseDateTime } from './dates.ts';
 import { isSameId } from './ids.ts';
@@ -54,6 +56,8 @@ export async function applyWrite(
   const { entry, updatedCase } = context.existingEntry
     ? resolveReplay(write, context)
     : await commitWrite(app.crm, write, context);
+  // A failure here answers 5xx, so the app retries and the replay stores the notice.
+  await publishNotices(app.db, [convertEntryToEvent(entry, context.case)]);
   return { entryId: entry.id, case: updatedCase };
 }
 

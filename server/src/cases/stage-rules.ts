@@ -10,7 +10,10 @@ import {
   type WriteKind,
 } from './models.ts';
 
-const DECISION_STATUSES: readonly CaseStatus[] = ['Approved', 'Rejected'];
+export const DECISION_STATUSES: readonly CaseStatus[] = [
+  'Approved',
+  'Rejected',
+];
 
 /** Stands for a stage that has no rule in the CRM: it allows no move, status change or upload. */
 function createEmptyRule(stage: Stage): StageRule {

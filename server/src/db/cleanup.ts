@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { scheduleTask } from '../background-tasks.ts';
 
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
 
@@ -7,10 +8,10 @@ export function scheduleCleanup(
   app: FastifyInstance,
   deleteExpiredRows: () => Promise<void>,
 ): void {
-  const timer = setInterval(() => {
-    deleteExpiredRows().catch((error: unknown) => {
-      app.log.warn({ err: error }, 'Deleting expired rows failed');
-    });
-  }, CLEANUP_INTERVAL_MS).unref();
-  app.addHook('onClose', async () => clearInterval(timer));
+  scheduleTask(
+    app,
+    'deleteExpiredRows',
+    CLEANUP_INTERVAL_MS,
+    deleteExpiredRows,
+  );
 }

@@ -41,6 +41,16 @@ export async function runTransaction<Result>(
   }
 }
 
+/** Waits for the advisory lock `lockName`, which is released when the transaction ends. */
+export async function acquireTransactionLock(
+  transaction: QueryRunner,
+  lockName: string,
+): Promise<void> {
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtext(${`placard.${lockName}`}))`,
+  );
+}
+
 export function isDatabaseOutage(error: unknown): boolean {
   if (!(error instanceof DrizzleQueryError)) {
     return false;

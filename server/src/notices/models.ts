@@ -39,13 +39,16 @@ export const Notice = Type.Object(
 );
 export type Notice = Static<typeof Notice>;
 
-export const EventToggles = Type.Object({
-  assigned: Type.Boolean(),
-  stageChanged: Type.Boolean(),
-  statusChanged: Type.Boolean(),
-  documentAdded: Type.Boolean(),
-  noteAdded: Type.Boolean(),
-});
+export const EventToggles = Type.Object(
+  {
+    assigned: Type.Boolean(),
+    stageChanged: Type.Boolean(),
+    statusChanged: Type.Boolean(),
+    documentAdded: Type.Boolean(),
+    noteAdded: Type.Boolean(),
+  },
+  { additionalProperties: false },
+);
 export type EventToggles = Static<typeof EventToggles>;
 
 export const NotificationPrefs = Type.Object(

@@ -1,17 +1,12 @@
 import Type from 'typebox';
 import { ERROR_RESPONSES } from '../http/errors.ts';
-import {
-  createListProperties,
-  createRef,
-  Cursor,
-  Id,
-} from '../http/schemas.ts';
+import { createListProperties, createRef, Id } from '../http/schemas.ts';
 import { EventToggles, Notice, NotificationPrefs } from './models.ts';
 
 export const listNoticesSchema = {
   operationId: 'listNotices',
   summary: "Lists the caller's notices, newest first",
-  querystring: Type.Object({ cursor: Type.Optional(Cursor) }),
+  querystring: Type.Object({ cursor: Type.Optional(Id) }),
   response: {
     200: Type.Object({
       ...createListProperties(Notice),
@@ -48,4 +43,12 @@ export const putNotificationPrefsSchema = {
   summary: 'Sets the events for which the caller gets a push',
   body: Type.Object({ events: EventToggles }),
   response: { 200: createRef(NotificationPrefs), ...ERROR_RESPONSES },
+};
+
+export const receiveCrmEventSchema = {
+  operationId: 'receiveCrmEvent',
+  summary: "Creates the notices for a change that the CRM's webhook reports",
+  security: [{ webhookSecret: [] }],
+  body: Type.Object({}, { additionalProperties: true }),
+  response: { 204: Type.Null(), ...ERROR_RESPONSES },
 };

@@ -1,4 +1,5 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
+import type { FastifyInstance } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import pg from 'pg';
 import type { Database } from '../db/database.ts';
@@ -13,9 +14,14 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
 
 export const databasePlugin = fastifyPlugin(async app => {
+  app.decorate('db', drizzle(createPool(app, app.config.databasePoolSize)));
+});
+
+/** Returns a pool that connects on demand and ends when the app closes. */
+export function createPool(app: FastifyInstance, poolSize: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: app.config.databaseUrl,
-    max: app.config.databasePoolSize,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
@@ -29,6 +35,6 @@ export const databasePlugin = fastifyPlugin(async app => {
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
 
-  app.decorate('db', drizzle(pool));
   app.addHook('onClose', () => pool.end());
-});
+  return pool;
+}

@@ -12,7 +12,15 @@ export const openApiPlugin = fastifyPlugin(async app => {
           'Every response carries `X-Server-Time` (epoch milliseconds) and `X-Request-Id`. A request whose `X-App-Version` is below the minimum gets 426.',
       },
       components: {
-        securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
+        securitySchemes: {
+          accessToken: { type: 'http', scheme: 'bearer' },
+          pushToken: { type: 'apiKey', in: 'header', name: 'X-Push-Token' },
+          webhookSecret: {
+            type: 'apiKey',
+            in: 'header',
+            name: 'X-Webhook-Secret',
+          },
+        },
       },
       security: [{ accessToken: [] }],
     },

@@ -1,22 +1,16 @@
 import { eq } from 'drizzle-orm';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { authorizeAs, PHONE_REDIRECT_URI } from '../../dev/headless-sign-in.ts';
 import {
   authorizationCodes,
   sessions,
   signInAttempts,
 } from '../../src/auth/tables.ts';
+import { triggerCleanup } from '../support/periodic-tasks.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
 const { db } = server.app;
-
-async function triggerCleanup() {
-  vi.useFakeTimers({ toFake: ['setInterval'] });
-  await server.startInstance();
-  vi.advanceTimersByTime(10 * 60_000);
-  vi.useRealTimers();
-}
 
 it('deletes expired sessions and keeps the others', async () => {
   const expired = await server.signIn('officer');
@@ -26,7 +20,7 @@ it('deletes expired sessions and keeps the others', async () => {
     .set({ expiresAt: new Date(0) })
     .where(eq(sessions.userId, expired.user.id));
 
-  await triggerCleanup();
+  await triggerCleanup(server);
 
   await expect
     .poll(() => db.select({ userId: sessions.userId }).from(sessions).execute())
@@ -38,7 +32,7 @@ it('deletes expired authorization codes', async () => {
   await db.update(authorizationCodes).set({ expiresAt: new Date(0) });
   expect(await db.$count(authorizationCodes)).toBe(1);
 
-  await triggerCleanup();
+  await triggerCleanup(server);
 
   await expect.poll(async () => db.$count(authorizationCodes)).toBe(0);
 });
@@ -55,7 +49,7 @@ it('deletes expired sign-in attempts', async () => {
   await db.update(signInAttempts).set({ expiresAt: new Date(0) });
   expect(await db.$count(signInAttempts)).toBe(1);
 
-  await triggerCleanup();
+  await triggerCleanup(server);
 
   await expect.poll(async () => db.$count(signInAttempts)).toBe(0);
 });

@@ -4,34 +4,19 @@ import {
   createDatabaseIfMissing,
   dropDatabase,
   generateDatabaseUrl,
-  runMaintenance,
 } from '../../dev/databases.ts';
 import { sessions } from '../../src/auth/tables.ts';
 import { runTransaction } from '../../src/db/database.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { getCases, postRefresh } from '../auth/requests.ts';
+import {
+  interruptDatabase,
+  restoreDatabase,
+} from '../support/database-outage.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
 const { app } = server;
-
-function restoreDatabase() {
-  return runMaintenance(app.config.databaseUrl, async (client, name) => {
-    await client.query(`alter database ${name} allow_connections true`);
-  });
-}
-
-/** Ends this file's connections and refuses new ones, as a restart does. */
-function interruptDatabase() {
-  onTestFinished(restoreDatabase);
-  return runMaintenance(app.config.databaseUrl, async (client, name) => {
-    await client.query(`alter database ${name} allow_connections false`);
-    await client.query(
-      'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1',
-      [name],
-    );
-  });
-}
 
 describe('database outage', () => {
   it.each([
@@ -39,24 +24,24 @@ describe('database outage', () => {
     ['a refresh', postRefresh],
   ])('answers %s with 503, then resumes', async (_title, sendRequest) => {
     const officer = await server.signIn('officer');
-    await interruptDatabase();
+    await interruptDatabase(server);
 
     const response = await sendRequest(app, officer);
-    await restoreDatabase();
+    await restoreDatabase(server);
 
     expect(response.statusCode).toBe(503);
     expect((await sendRequest(app, officer)).statusCode).toBe(200);
   });
 
   it('fails readiness but not liveness', async () => {
-    await interruptDatabase();
+    await interruptDatabase(server);
 
     expect((await app.inject('/health/ready')).statusCode).toBe(503);
     expect((await app.inject('/health/live')).statusCode).toBe(200);
   });
 
   it('shows a page on the sign-in callback', async () => {
-    await interruptDatabase();
+    await interruptDatabase(server);
 
     const response = await app.inject('/auth/callback?state=state');
 

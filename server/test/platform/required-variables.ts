@@ -3,6 +3,7 @@ export const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://database.invalid/placard',
   DOCUMENT_DIRECTORY: '/var/lib/placard',
   CRM_URL: 'https://crm.invalid',
+  CRM_WEBHOOK_SECRET: 'cd'.repeat(32),
   OIDC_ISSUER: 'https://identity.invalid/tenant/v2.0',
   OIDC_CLIENT_ID: 'client-id',
   OIDC_CLIENT_SECRET: 'client-secret',
