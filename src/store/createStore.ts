@@ -14,6 +14,7 @@ import { draftsSlice } from './draftsSlice';
 import { importsSlice } from './importsSlice';
 import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { pushSlice } from './pushSlice';
 import { sessionSlice } from './sessionSlice';
 import { createStateStorage } from './stateStorage';
 import { syncSlice } from './syncSlice';
@@ -29,6 +30,7 @@ const rootReducer = combineReducers({
   imports: importsSlice.reducer,
   outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
+  push: pushSlice.reducer,
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
   ui: uiSlice.reducer,
