@@ -17,6 +17,7 @@ it.each([
   ['CRM_URL', 'http://crm.invalid'],
   ['CRM_URL', 'http://localhost.crm.invalid'],
   ['PUBLIC_URL', 'placard.invalid'],
+  ['CRM_WEBHOOK_SECRET', 'short'],
   ['OIDC_SCOPE', 'profile'],
   ['OIDC_CLIENT_SECRET', ''],
   ['TOKEN_ENCRYPTION_KEY', 'abcd'],

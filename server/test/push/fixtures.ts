@@ -3,11 +3,13 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { eq } from 'drizzle-orm';
 import { createParser } from 'eventsource-parser';
-import { expect, onTestFinished } from 'vitest';
+import { beforeEach, expect, onTestFinished } from 'vitest';
 import { sessions } from '../../src/auth/tables.ts';
 import { createNoticeFixtures } from '../notices/fixtures.ts';
 import type { TestClient } from '../support/test-client.ts';
 import type { TestServer } from '../support/test-server.ts';
+
+export const JOB_TABLE = 'graphile_worker._private_jobs';
 
 export function generatePushToken() {
   return randomBytes(32).toString('hex');
@@ -27,6 +29,10 @@ export async function registerDevice(client: TestClient, overrides = {}) {
 export function createPushFixtures(server: TestServer) {
   const { db } = server.app;
   const { publishEvent } = createNoticeFixtures(server);
+
+  beforeEach(async () => {
+    await db.$client.query(`delete from ${JOB_TABLE}`);
+  });
 
   async function signInWithDevice(overrides = {}) {
     return registerDevice(await server.signIn('officer'), overrides);
@@ -74,6 +80,14 @@ export function createPushFixtures(server: TestServer) {
     return (await db.$client.query('select * from graphile_worker.jobs')).rows;
   }
 
+  /** Applies the SQL `assignments` to the jobs that wait for a retry, and resolves their count. */
+  async function updateJobs(assignments: string) {
+    const { rowCount } = await db.$client.query(
+      `update ${JOB_TABLE} set ${assignments} where last_error is not null and locked_at is null`,
+    );
+    return rowCount;
+  }
+
   /** Publishes a notice and waits until its jobs have completed. */
   async function sendPush(
     recipient: TestClient,
@@ -95,6 +109,7 @@ export function createPushFixtures(server: TestServer) {
     signInWithDevice,
     openStream,
     listJobs,
+    updateJobs,
     publishEvent,
     sendPush,
     expireSessions,
