@@ -42,7 +42,7 @@ export const FileThumbnail = ({
   const { id, path } = file;
   const session = useUserSession();
   const tileStyle = useTileStyle(size);
-  const { data: uri } = useQuery({
+  const { data: uri, isLoading } = useQuery({
     queryKey: ['thumbnail', id, path],
     meta: MEMORY_ONLY,
     enabled: isImage(file) && path !== null,
@@ -60,6 +60,9 @@ export const FileThumbnail = ({
         style={tileStyle}
       />
     );
+  }
+  if (isLoading) {
+    return <View style={tileStyle} />;
   }
   return isImage(file) ? (
     <IconTile

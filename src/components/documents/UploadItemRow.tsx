@@ -2,31 +2,18 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUserSession } from '../../context/UserSessionContext';
-import { useAppSelector, useIsOnline } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/storeHooks';
 import type { RootState } from '../../store/createStore';
-import { needsAttention } from '../../sync/outbox/itemRules';
 import { spacing } from '../../theme';
 import { formatByteSize } from '../../utils/formatNumber';
+import { describeSendStatus } from '../outbox/itemText';
+import { canRetry } from '../outbox/sendStatus';
+import { useSendStatus } from '../outbox/useSendStatus';
 import { Button, Icon, ListRow, ProgressBar, Text } from '../ui';
 import { getItemFile, type UploadItem } from './caseFiles';
-import { formatTransferredSize, joinDetails } from './fileText';
+import { formatFileName, formatTransferredSize, joinDetails } from './fileText';
 import { FileThumbnail } from './FileThumbnail';
 import type { ItemRequest } from './UploadItemSheets';
-
-type SendState = 'failed' | 'offline' | 'retrying' | 'sending' | 'waiting';
-
-function getSendState(item: UploadItem, isOnline: boolean): SendState {
-  if (needsAttention(item)) {
-    return 'failed';
-  }
-  if (!isOnline) {
-    return 'offline';
-  }
-  if (item.state === 'sending') {
-    return 'sending';
-  }
-  return item.attempts > 0 ? 'retrying' : 'waiting';
-}
 
 /** A fraction, because `totalBytes` can include the multipart framing. */
 function selectProgress({ sync }: RootState, itemId: string): number {
@@ -52,26 +39,29 @@ export const UploadItemRow = memo(
   }: UploadItemRowProps): ReactElement => {
     const { t } = useTranslation();
     const { outbox } = useUserSession();
-    const sendState = getSendState(item, useIsOnline());
+    const { status, label } = useSendStatus(item);
     const progress = useAppSelector(state => selectProgress(state, item.id));
     const { fileName, sizeBytes } = item.payload;
-    const hasFailed = sendState === 'failed';
-    const canRetry = hasFailed || sendState === 'retrying';
+    const hasFailed = status === 'failed';
+    const isRetryable = canRetry(status);
     const details = joinDetails(
-      t(`documents.item.states.${sendState}`),
-      sendState === 'sending'
+      status === 'sending' || status === 'queued'
+        ? t(`documents.item.states.${status}`)
+        : label,
+      status === 'sending'
         ? formatTransferredSize(progress * sizeBytes, sizeBytes, t)
         : formatByteSize(sizeBytes),
     );
+    const reason = hasFailed ? describeSendStatus(item, status, t) : null;
 
     const cancelButton = (
       <Button
         variant="soft"
         size="small"
-        tone={canRetry ? 'neutral' : 'primary'}
+        tone={isRetryable ? 'neutral' : 'primary'}
         label={t('common.cancel')}
         aria-label={t('documents.item.cancel', { fileName })}
-        style={canRetry && styles.wideButton}
+        style={isRetryable && styles.wideButton}
         onPress={() => onRequest({ action: 'cancel', item })}
       />
     );
@@ -79,24 +69,29 @@ export const UploadItemRow = memo(
     return (
       <>
         <ListRow
-          title={fileName}
+          title={formatFileName(fileName)}
           titleWeight={titleWeight}
           subtitle={
             <Text variant="caption" color={hasFailed ? 'danger' : 'textMuted'}>
               {details}
             </Text>
           }
-          aria-label={`${fileName}, ${details}`}
+          aria-label={[fileName, details, reason].filter(Boolean).join(', ')}
           leading={
             <FileThumbnail file={getItemFile(item)} size={thumbnailSize} />
           }
           trailing={
             hasFailed && <Icon name="alert-circle" size={22} color="danger" />
           }
-          action={!canRetry && cancelButton}
+          action={!isRetryable && cancelButton}
           onPress={() => onRequest({ action: 'inspect', item })}
         >
-          {sendState === 'sending' && (
+          {reason && (
+            <Text variant="caption" color="textMuted">
+              {reason}
+            </Text>
+          )}
+          {status === 'sending' && (
             <ProgressBar
               progress={progress}
               label={t('documents.item.progress', { fileName })}
@@ -104,7 +99,7 @@ export const UploadItemRow = memo(
             />
           )}
         </ListRow>
-        {canRetry && (
+        {isRetryable && (
           <View style={styles.buttons}>
             <Button
               variant="soft"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectOutboxItems } from '../../store/selectors';
+import { OutboxItemSheet } from '../outbox/OutboxItemSheet';
 import type { UploadItem } from './caseFiles';
 import { ConfirmRemovalSheet } from './ConfirmRemovalSheet';
 import { useFileRemoval } from './useFileRemoval';
@@ -30,19 +31,26 @@ export const UploadItemSheets = ({
   );
 
   return (
-    <ConfirmRemovalSheet
-      isVisible={isVisible && isUnsent && action === 'cancel'}
-      title={t('documents.item.cancelTitle')}
-      message={t(
-        item.mayBeSaved
-          ? 'documents.item.cancelMaybeSavedMessage'
-          : 'documents.item.cancelMessage',
-        { fileName: item.payload.fileName },
-      )}
-      keepLabel={t('documents.item.keep')}
-      removeLabel={t('documents.item.confirmCancel')}
-      onRemove={() => cancelUpload(item.id)}
-      onClose={onClose}
-    />
+    <>
+      <OutboxItemSheet
+        itemId={item.id}
+        isVisible={isVisible && action === 'inspect'}
+        onClose={onClose}
+      />
+      <ConfirmRemovalSheet
+        isVisible={isVisible && isUnsent && action === 'cancel'}
+        title={t('documents.item.cancelTitle')}
+        message={t(
+          item.mayBeSaved || item.state === 'sending'
+            ? 'documents.item.cancelMaybeSavedMessage'
+            : 'documents.item.cancelMessage',
+          { fileName: item.payload.fileName },
+        )}
+        keepLabel={t('documents.item.keep')}
+        removeLabel={t('documents.item.confirmCancel')}
+        onRemove={() => cancelUpload(item.id)}
+        onClose={onClose}
+      />
+    </>
   );
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UnsubmittedFile } from '../../sync/files/uploadBatch';
 import { IconTile, ListCard, ListRow } from '../ui';
+import { joinDetails } from './fileText';
 
 interface WaitingBatchesProps {
   files: UnsubmittedFile[];
@@ -29,7 +30,7 @@ export const WaitingBatches = ({
           title={t('caseDetail.unsent.uploadDrafts', {
             count: files.filter(file => file.category === category).length,
           })}
-          subtitle={category ? `${category} · ${hint}` : hint}
+          subtitle={category ? joinDetails(category, hint) : hint}
           hasChevron
           onPress={() => onSelect(category)}
         />

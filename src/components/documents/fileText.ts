@@ -1,8 +1,23 @@
 import type { TFunction } from 'i18next';
 import type { Stage } from '../../types/api';
 import { formatByteSize } from '../../utils/formatNumber';
+import { getTextDirectionStyle } from '../../utils/textDirection';
 
 const MAX_UNBROKEN_LENGTH = 18;
+const NAME_HEAD_LENGTH = 26;
+const NAME_TAIL_LENGTH = 13;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+/** Shortens a long name in the middle, and keeps the extension last in a right-to-left name. */
+export function formatFileName(fileName: string): string {
+  const characters = Array.from(fileName);
+  const excessCount = characters.length - NAME_HEAD_LENGTH - NAME_TAIL_LENGTH;
+  if (excessCount > 1) {
+    characters.splice(NAME_HEAD_LENGTH, excessCount, '…');
+  }
+  const isRtl = getTextDirectionStyle(fileName).writingDirection === 'rtl';
+  return (isRtl ? LEFT_TO_RIGHT_MARK : '') + characters.join('');
+}
 
 /** Joins `parts` so that a line breaks between them, and inside only a long one. */
 export function joinDetails(...parts: string[]): string {

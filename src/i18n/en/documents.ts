@@ -105,10 +105,7 @@ export const documents = {
   item: {
     states: {
       sending: 'Sending',
-      waiting: 'Waiting',
-      offline: 'Waiting for signal',
-      retrying: 'Trying again soon',
-      failed: 'Couldn’t send',
+      queued: 'Waiting',
       sent: 'Sent',
     },
     progress: 'Sending {{fileName}}',

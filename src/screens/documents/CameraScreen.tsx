@@ -14,6 +14,7 @@ import { useUnsubmittedFiles } from '../../components/documents/useUnsubmittedFi
 import { IconButton, Screen, StackHeader } from '../../components/ui';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useCase } from '../../hooks/useCase';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStageRule } from '../../hooks/useStageRules';
 import type { ScreenProps } from '../../navigation/routes';
 import type { FlashMode } from '../../services/media';
@@ -27,6 +28,7 @@ export const CameraScreen = ({
 }: ScreenProps<'Camera'>): ReactElement => {
   const { caseId } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const caseView = useCase(caseId).data;
   const rule = useStageRule(caseView?.stage);
   // Fixed when the screen opens, so that a stage change cannot split the photos between two batches.
@@ -38,13 +40,6 @@ export const CameraScreen = ({
     file => file.category === category && (!isDraft(file) || isImage(file)),
   );
   const hasProblem = status !== 'granted' && status !== 'checking';
-
-  /** A repeated tap must not also pop the screen below. */
-  function closeScreen(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   function openUpload(): void {
     if (navigation.getState().routes.at(-2)?.name === 'Upload') {

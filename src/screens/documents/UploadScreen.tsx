@@ -19,15 +19,16 @@ import {
   useSheet,
 } from '../../components/ui';
 import { useCase } from '../../hooks/useCase';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStageRule, useStageRules } from '../../hooks/useStageRules';
 import type { ScreenProps } from '../../navigation/routes';
 
 export const UploadScreen = ({
-  navigation,
   route,
 }: ScreenProps<'Upload'>): ReactElement => {
   const { caseId, category } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const caseQuery = useCase(caseId);
   const caseView = caseQuery.data;
   const rulesQuery = useStageRules();
@@ -37,13 +38,6 @@ export const UploadScreen = ({
   const canUpload = rule?.allowedActions.includes('upload') ?? false;
   const isBlocked = caseView === null || (rule !== undefined && !canUpload);
   const blocker = formatUploadBlocker(caseView?.stage, t);
-
-  /** A repeated tap must not also pop the screen below. */
-  function closeScreen(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   function renderEmptyState(): ReactElement {
     if (!rule) {

@@ -1,13 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useEffect,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../context/RuntimeContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import type { ViewfinderProps } from '../../../services/media';
 
@@ -22,13 +18,10 @@ export const LiveView = ({
   pressCount,
   ...viewfinderProps
 }: LiveViewProps): ReactElement => {
-  const { camera, lifecycle } = useServices();
+  const { camera } = useServices();
   const { colors } = useTheme();
   const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(
-    lifecycle.onChange,
-    lifecycle.isForeground,
-  );
+  const isForeground = useIsForeground();
   const isMotionReduced = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(0));
 

@@ -10,6 +10,7 @@ import { formatShortDate } from '../../../utils/formatDate';
 import { formatByteSize } from '../../../utils/formatNumber';
 import { Icon, IconButton, ListRow, ProgressBar } from '../../ui';
 import {
+  formatFileName,
   formatFileType,
   formatTransferredSize,
   joinDetails,
@@ -37,7 +38,7 @@ export const DocumentRow = memo(
     const { downloader, userId } = useUserSession();
     const download = useAppSelector(state => state.downloads[id]);
     const rowProps = {
-      title: fileName,
+      title: formatFileName(fileName),
       titleWeight,
       leading: (
         <FileThumbnail file={{ id, mimeType, path: storedPath }} size="small" />

@@ -23,10 +23,10 @@ export const DocumentsSummary = ({
     listDocumentSlots(caseView, requiredCategories),
     'provided',
   );
-  const summary =
-    requiredCount > 0
-      ? t('caseDetail.documents.provided', { providedCount, requiredCount })
-      : t('caseDetail.documents.fileCount', { count: documents.length });
+  const summary = t('caseDetail.documents.provided', {
+    providedCount,
+    requiredCount,
+  });
 
   return (
     <View>
@@ -35,7 +35,7 @@ export const DocumentsSummary = ({
       </Text>
       <View style={styles.line}>
         <Text variant="caption" color="textMuted">
-          {summary}
+          {requiredCount > 0 ? summary : reference}
         </Text>
         {documents.length > 0 && (
           <SaveAllControl documents={documents} reference={reference} />

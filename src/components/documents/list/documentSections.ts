@@ -46,9 +46,12 @@ export function listDocumentSections(
 ): DocumentSection[] {
   const fileRows = listFileRows(caseView);
   const slots = listDocumentSlots(caseView, requiredCategories);
+  const isSettled = ({ category, state }: DocumentSlot): boolean =>
+    state === 'provided' &&
+    !fileRows.some(row => row.kind === 'upload' && row.category === category);
   const requiredRows = [
-    ...slots.filter(slot => slot.state !== 'provided'),
-    ...slots.filter(slot => slot.state === 'provided'),
+    ...slots.filter(slot => !isSettled(slot)),
+    ...slots.filter(isSettled),
   ].flatMap((slot): DocumentListRow[] => [
     { kind: 'slot', key: slot.category, category: slot.category, slot },
     ...fileRows.filter(row => row.category === slot.category),

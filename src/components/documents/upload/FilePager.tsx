@@ -1,15 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Image, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  Image,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useServices } from '../../../context/RuntimeContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { isImage } from '../../../sync/files/fileNames';
 import { radius, spacing } from '../../../theme';
 import { Chip, Icon, Text, Touchable } from '../../ui';
 import type { LocalFile } from '../caseFiles';
+import { formatFileName } from '../fileText';
 import { useFileViewer } from '../useFileViewer';
 
-const PAGE_HEIGHT = 200;
+/** Leaves the first file rows visible below the pager. */
+const WINDOW_HEIGHT_SHARE = 0.215;
 
 interface FilePagerProps {
   files: LocalFile[];
@@ -22,11 +30,12 @@ export const FilePager = ({ files }: FilePagerProps): ReactElement => {
   const fileStore = useServices().files;
   const viewFile = useFileViewer();
   const [width, setWidth] = useState(0);
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
 
   const renderPage = (file: LocalFile, index: number): ReactElement => (
     <Touchable
       aria-label={t('documents.upload.preview', { fileName: file.fileName })}
-      style={[styles.page, { width }]}
+      style={[styles.page, { width, height }]}
       onPress={() => viewFile(file)}
     >
       {isImage(file) ? (
@@ -37,9 +46,9 @@ export const FilePager = ({ files }: FilePagerProps): ReactElement => {
         />
       ) : (
         <View style={styles.document}>
-          <Icon name="document-text-outline" size={52} color="textSecondary" />
+          <Icon name="document-text-outline" size={44} color="textSecondary" />
           <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
-            {file.fileName}
+            {formatFileName(file.fileName)}
           </Text>
           <Text variant="caption" weight="semibold" color="primary">
             {t('documents.upload.openPdf')}
@@ -61,7 +70,7 @@ export const FilePager = ({ files }: FilePagerProps): ReactElement => {
 
   return (
     <View
-      style={[styles.frame, { backgroundColor: colors.surfaceMuted }]}
+      style={[styles.frame, { height, backgroundColor: colors.surfaceMuted }]}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && (
@@ -85,8 +94,8 @@ export const FilePager = ({ files }: FilePagerProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  frame: { height: PAGE_HEIGHT, borderRadius: radius.card, overflow: 'hidden' },
-  page: { height: PAGE_HEIGHT, justifyContent: 'center' },
+  frame: { borderRadius: radius.card, overflow: 'hidden' },
+  page: { justifyContent: 'center' },
   document: {
     alignItems: 'center',
     gap: spacing.xs,

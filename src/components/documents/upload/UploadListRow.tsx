@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UploadDraft } from '../../../types/drafts';
 import { formatByteSize } from '../../../utils/formatNumber';
-import { Icon, IconTile, ListRow } from '../../ui';
-import { formatFileType, joinDetails } from '../fileText';
+import { Icon, ListRow } from '../../ui';
+import { formatFileName, formatFileType, joinDetails } from '../fileText';
 import { FileThumbnail, PendingThumbnail } from '../FileThumbnail';
 import { UploadItemRow } from '../UploadItemRow';
 import type { ItemRequest } from '../UploadItemSheets';
@@ -26,7 +26,9 @@ export const UploadListRow = ({
     case 'import':
       return (
         <ListRow
-          title={row.fileImport.fileName ?? t('documents.import.unnamed')}
+          title={formatFileName(
+            row.fileImport.fileName ?? t('documents.import.unnamed'),
+          )}
           subtitle={t('documents.import.running')}
           leading={<PendingThumbnail size="regular" />}
         />
@@ -34,7 +36,7 @@ export const UploadListRow = ({
     case 'draft':
       return (
         <ListRow
-          title={row.file.fileName}
+          title={formatFileName(row.file.fileName)}
           subtitle={joinDetails(
             formatFileType(row.file.mimeType),
             formatByteSize(row.draft.sizeBytes),
@@ -43,7 +45,7 @@ export const UploadListRow = ({
             fileName: row.file.fileName,
           })}
           leading={<FileThumbnail file={row.file} size="regular" />}
-          trailing={<IconTile icon="pencil" size={32} isRound />}
+          trailing={<Icon name="create-outline" size={22} color="primary" />}
           onPress={() => onEditDraft(row.draft)}
         />
       );
@@ -58,7 +60,7 @@ export const UploadListRow = ({
     case 'sent':
       return (
         <ListRow
-          title={row.file.fileName}
+          title={formatFileName(row.file.fileName)}
           subtitle={joinDetails(
             t('documents.item.states.sent'),
             formatByteSize(row.document.sizeBytes),

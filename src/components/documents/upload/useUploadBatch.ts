@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useUserSession } from '../../../context/UserSessionContext';
 import { useShowToast } from '../../../hooks/storeHooks';
@@ -47,6 +48,16 @@ export function useUploadBatch(
   const [submittedIds, setSubmittedIds] = useState<string[]>([]);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const files = caseFiles.filter(file => file.category === category);
+
+  // The user has seen the failures by the time the screen loses focus.
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        dispatch(importFailuresDismissed({ caseId }));
+      },
+      [caseId, dispatch],
+    ),
+  );
 
   function reportSaveError(error: unknown): void {
     session.reportError(error);
