@@ -27,12 +27,15 @@ interface MemberPickerSheetProps extends Omit<
   selectedId: string | undefined;
   /** This member is marked and cannot be selected. */
   currentOwnerId?: string | null;
+  /** Replaces the default order, least loaded first. */
+  compareMembers?(first: TeamMember, second: TeamMember): number;
   onSelect(member: TeamMember): void;
 }
 
 export const MemberPickerSheet = ({
   selectedId,
   currentOwnerId,
+  compareMembers,
   onSelect,
   ...sheetProps
 }: MemberPickerSheetProps): ReactElement => {
@@ -43,6 +46,9 @@ export const MemberPickerSheet = ({
   const members = team.data?.filter(({ displayName }) =>
     matchesSearchTerms(normalizeSearchText(displayName), terms),
   );
+  if (compareMembers) {
+    members?.sort(compareMembers);
+  }
 
   return (
     <BottomSheet

@@ -5,6 +5,8 @@ export const team = {
     self: '{{name}} (you)',
     open: '{{total, number}} open',
     overdue: '{{total, number}} overdue',
+    workloadLabel:
+      '{{name}}, {{openCount, number}} open, {{overdueCount, number}} overdue',
     currentOwner: 'Current owner',
     noMatches: 'Nobody in your team has that name.',
     loadError: 'Couldn’t load your team',
@@ -33,6 +35,9 @@ export const team = {
     allAssignedTitle: 'Every case has an owner',
     allAssignedMessage: 'New cases will wait here until they are assigned.',
     showTeam: 'Show whole team',
+    noOwnerCasesMessage: 'Nothing is assigned to {{name}}.',
+    filterOffline:
+      'These results aren’t saved on your phone. They will load when you have signal.',
     noCasesTitle: 'No open cases',
     noCasesMessage: 'Your team’s cases will appear here.',
   },
@@ -62,7 +67,7 @@ export const team = {
   summary: {
     sending_one: 'Assigning {{count, number}} case…',
     sending_other: 'Assigning {{count, number}} cases…',
-    progress: '{{assigned, number}} of {{total, number}} done',
+    progress: '{{assigned, number}} of {{total, number}}',
     waiting_one: '{{count, number}} assignment waiting to send',
     waiting_other: '{{count, number}} assignments waiting to send',
     complete_one: '{{count, number}} case assigned',
@@ -74,7 +79,7 @@ export const team = {
     conflict: 'Changed by someone else',
     rejected: 'Not accepted',
     unsent: 'Couldn’t send',
-    dismiss: 'Dismiss summary',
+    dismiss: 'Hide summary',
   },
   dashboard: {
     subtitle: '{{teamName}} · updated {{time}}',
@@ -84,8 +89,6 @@ export const team = {
     workload: 'Workload',
     countLabel_one: '{{label}}, {{count, number}} case',
     countLabel_other: '{{label}}, {{count, number}} cases',
-    workloadLabel:
-      '{{displayName}}, {{openCount, number}} open, {{overdueCount, number}} overdue',
     loadError: 'Couldn’t load the dashboard',
   },
 } as const;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssignableCaseList } from '../../components/team/list/AssignableCaseList';
 import { CaseCountHeader } from '../../components/team/list/CaseCountHeader';
+import { ListFallback } from '../../components/team/list/ListFallback';
 import { SelectionHeader } from '../../components/team/list/SelectionHeader';
 import { useCaseSelection } from '../../components/team/list/useCaseSelection';
 import { useTeamCases } from '../../components/team/list/useTeamCases';
@@ -52,13 +53,15 @@ export const FilteredCasesScreen = ({
         selection={selection}
         now={now}
         isOwnerShown={filter.ownerId === undefined}
-        emptyState={
-          <EmptyState
-            icon="file-tray-outline"
-            tone="neutral"
-            title={t('team.list.emptyTitle')}
-            message={t('team.list.emptyMessage')}
-          />
+        fallback={
+          <ListFallback list={list}>
+            <EmptyState
+              icon="file-tray-outline"
+              tone="neutral"
+              title={t('team.list.emptyTitle')}
+              message={t('team.list.emptyMessage')}
+            />
+          </ListFallback>
         }
       />
     </Screen>

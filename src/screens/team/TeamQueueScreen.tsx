@@ -7,10 +7,11 @@ import { CaseCountHeader } from '../../components/team/list/CaseCountHeader';
 import { SelectionHeader } from '../../components/team/list/SelectionHeader';
 import { useCaseSelection } from '../../components/team/list/useCaseSelection';
 import { useTeamCases } from '../../components/team/list/useTeamCases';
-import { EmptyQueueState } from '../../components/team/queue/EmptyQueueState';
 import { OwnerFilter } from '../../components/team/queue/OwnerFilter';
+import { QueueFallback } from '../../components/team/queue/QueueFallback';
 import { ScopeControl } from '../../components/team/queue/ScopeControl';
 import { useQueueFilters } from '../../components/team/queue/useQueueFilters';
+import { useScopeLists } from '../../components/team/queue/useScopeLists';
 import { LargeHeader, OfflineBanner, Screen } from '../../components/ui';
 import { useIsOnline, useProfile } from '../../hooks/storeHooks';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -24,9 +25,11 @@ export const TeamQueueScreen = ({
   const isOnline = useIsOnline();
   const now = useServerTime();
   const queue = useQueueFilters(now);
+  const scopeLists = useScopeLists();
   const list = useTeamCases(queue.params);
   const selection = useCaseSelection(list);
   const isWholeTeam = queue.scope === 'team';
+  const savedAt = list.updatedAt ?? scopeLists[queue.scope].updatedAt;
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -36,7 +39,7 @@ export const TeamQueueScreen = ({
 
   return (
     <Screen>
-      {!isOnline && <OfflineBanner savedAt={list.updatedAt} now={now} />}
+      {!isOnline && <OfflineBanner savedAt={savedAt} now={now} />}
       {selection.isActive ? (
         <SelectionHeader selection={selection} />
       ) : (
@@ -53,11 +56,16 @@ export const TeamQueueScreen = ({
           }
         />
       )}
-      <ScopeControl scope={queue.scope} onChange={queue.selectScope} />
+      <ScopeControl
+        scope={queue.scope}
+        lists={scopeLists}
+        onChange={queue.selectScope}
+      />
       <CaseFilterBar
         filters={queue.filters}
         now={now}
         onChange={queue.updateFilters}
+        isSortHidden={selection.isActive}
         isSearchHidden={selection.isActive && queue.filters.search === ''}
       >
         {isWholeTeam && (
@@ -72,7 +80,7 @@ export const TeamQueueScreen = ({
         selection={selection}
         now={now}
         isOwnerShown={isWholeTeam}
-        emptyState={<EmptyQueueState queue={queue} />}
+        fallback={<QueueFallback list={list} queue={queue} />}
       />
     </Screen>
   );

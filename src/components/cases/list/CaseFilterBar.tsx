@@ -26,6 +26,7 @@ interface CaseFilterBarProps {
   now: number;
   onChange(changes: Partial<CaseFilters>): void;
   isSearchHidden?: boolean;
+  isSortHidden?: boolean;
   /** Further filter chips, shown first. */
   children?: ReactNode;
 }
@@ -35,6 +36,7 @@ export const CaseFilterBar = ({
   now,
   onChange,
   isSearchHidden,
+  isSortHidden,
   children,
 }: CaseFilterBarProps): ReactElement => {
   const { t } = useTranslation();
@@ -89,13 +91,15 @@ export const CaseFilterBar = ({
           now={now}
           onChange={due => onChange({ due })}
         />
-        <View style={styles.sort}>
-          <SortControl
-            sort={filters.sort}
-            isCompact={hasWideChips || width / fontScale < MIN_EXPANDED_WIDTH}
-            onChange={sort => onChange({ sort })}
-          />
-        </View>
+        {!isSortHidden && (
+          <View style={styles.sort}>
+            <SortControl
+              sort={filters.sort}
+              isCompact={hasWideChips || width / fontScale < MIN_EXPANDED_WIDTH}
+              onChange={sort => onChange({ sort })}
+            />
+          </View>
+        )}
       </ScrollView>
     </View>
   );

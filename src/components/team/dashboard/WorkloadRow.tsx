@@ -32,8 +32,8 @@ export const WorkloadRow = ({
 
   return (
     <Touchable
-      aria-label={t('team.dashboard.workloadLabel', {
-        displayName,
+      aria-label={t('team.members.workloadLabel', {
+        name: displayName,
         openCount,
         overdueCount,
       })}

@@ -18,7 +18,7 @@ interface AssignableCaseListProps {
   selection: CaseSelection;
   now: number;
   isOwnerShown: boolean;
-  emptyState: ReactElement;
+  fallback: ReactElement;
 }
 
 /** A list whose cases are assigned by long-press or in select mode, with the results below it. */
@@ -27,7 +27,7 @@ export const AssignableCaseList = ({
   selection,
   now,
   isOwnerShown,
-  emptyState,
+  fallback,
 }: AssignableCaseListProps): ReactElement => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -62,11 +62,7 @@ export const AssignableCaseList = ({
 
   return (
     <>
-      <PagedCaseList
-        list={list}
-        emptyState={emptyState}
-        renderCase={renderCase}
-      />
+      <PagedCaseList list={list} fallback={fallback} renderCase={renderCase} />
       {selection.isActive && (
         <SelectionBar
           selection={selection}

@@ -1,28 +1,26 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { queryKeys } from '../../../sync/cache/queryKeys';
 import type { CaseView } from '../../../types/outbox';
-import { CaseListSkeleton } from '../../cases/list/CaseListSkeleton';
-import { ErrorState, useScrollProps } from '../../ui';
+import { useScrollProps } from '../../ui';
 import { NextPageFooter } from './NextPageFooter';
 import type { TeamCases } from './useTeamCases';
 
 interface PagedCaseListProps {
   list: TeamCases;
-  emptyState: ReactElement;
+  /** Shown while the list has no rows. */
+  fallback: ReactElement;
   renderCase(caseView: CaseView): ReactElement;
 }
 
 export const PagedCaseList = ({
   list,
-  emptyState,
+  fallback,
   renderCase,
 }: PagedCaseListProps): ReactElement => {
-  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const listRef = useRef<FlatList<CaseView>>(null);
   // The counts shown with a list come from other mounted lists.
@@ -39,22 +37,6 @@ export const PagedCaseList = ({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [list.listKey]);
 
-  const renderEmptyState = (): ReactElement => {
-    if (list.status === 'loading' || list.isPlaceholderData) {
-      return <CaseListSkeleton />;
-    }
-    return list.status === 'ready' ? (
-      emptyState
-    ) : (
-      <ErrorState
-        title={t('team.list.loadError')}
-        isOffline={list.status === 'offline'}
-        isRetrying={list.isFetching}
-        onRetry={list.refetch}
-      />
-    );
-  };
-
   return (
     <FlatList
       ref={listRef}
@@ -62,7 +44,7 @@ export const PagedCaseList = ({
       renderItem={({ item }) => renderCase(item)}
       onEndReached={list.loadNextPage}
       onScrollBeginDrag={Keyboard.dismiss}
-      ListEmptyComponent={list.hasNextPage ? null : renderEmptyState()}
+      ListEmptyComponent={list.hasNextPage ? null : fallback}
       ListFooterComponent={<NextPageFooter list={list} />}
       // Few mounted cards keep Select all cheap.
       windowSize={7}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasActiveFilters } from '../../cases/list/caseFilters';
 import { NoMatchesState } from '../../cases/list/NoMatchesState';
 import { EmptyState } from '../../ui';
 import type { QueueFilters } from './useQueueFilters';
@@ -13,6 +14,21 @@ export const EmptyQueueState = ({
 }: EmptyQueueStateProps): ReactElement => {
   const { t } = useTranslation();
 
+  if (queue.owner && !hasActiveFilters(queue.filters)) {
+    return (
+      <EmptyState
+        icon="person-outline"
+        title={t('team.queue.noCasesTitle')}
+        message={t('team.queue.noOwnerCasesMessage', {
+          name: queue.owner.displayName,
+        })}
+        action={{
+          label: t('team.queue.anyOwner'),
+          onPress: queue.clearFilters,
+        }}
+      />
+    );
+  }
   if (queue.isFiltered) {
     return <NoMatchesState onClearFilters={queue.clearFilters} />;
   }

@@ -9,6 +9,10 @@ interface OwnerFilterProps {
   onChange(owner: TeamMember | undefined): void;
 }
 
+function compareByName(first: TeamMember, second: TeamMember): number {
+  return first.displayName.localeCompare(second.displayName);
+}
+
 export const OwnerFilter = ({
   owner,
   onChange,
@@ -34,6 +38,7 @@ export const OwnerFilter = ({
         onClose={sheet.close}
         title={t('team.queue.ownerTitle')}
         selectedId={owner?.id}
+        compareMembers={compareByName}
         onSelect={selectOwner}
         footer={
           owner && (

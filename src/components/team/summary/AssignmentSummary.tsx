@@ -1,10 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { toastHidden } from '../../../store/uiSlice';
 import { useConflictPrompt } from '../../cases/detail/useConflictPrompt';
-import { ConflictSheet } from '../../cases/sheets/ConflictSheet';
+import { OutboxItemSheet } from '../../outbox/OutboxItemSheet';
 import { useSheet } from '../../ui';
 import { SummaryPanel } from './SummaryPanel';
 import type { AssignmentBatch } from './useAssignmentBatch';
@@ -20,7 +20,6 @@ export const AssignmentSummary = ({
 }: AssignmentSummaryProps): ReactElement => {
   const { progress, singleCaseId = '', dismissBatch } = batch;
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const itemSheet = useSheet<string>();
   const toastReference = useAppSelector(
@@ -41,18 +40,6 @@ export const AssignmentSummary = ({
     }
   }, [dispatch, isToastRedundant]);
 
-  const conflictItem = progress.blockingItems.find(
-    ({ id }) => id === itemSheet.value,
-  );
-  const openItem = (itemId: string): void => {
-    const item = progress.blockingItems.find(({ id }) => id === itemId);
-    if (item?.state === 'failed') {
-      navigation.navigate('CaseDetail', { caseId: item.caseId });
-    } else {
-      itemSheet.open(itemId);
-    }
-  };
-
   return (
     <>
       {isShown && (
@@ -62,10 +49,10 @@ export const AssignmentSummary = ({
           onDismiss={dismissBatch}
         />
       )}
-      {conflictItem && (
-        <ConflictSheet
+      {itemSheet.value && (
+        <OutboxItemSheet
           key={itemSheet.key}
-          item={conflictItem}
+          itemId={itemSheet.value}
           isVisible={itemSheet.isVisible && isFocused}
           onClose={itemSheet.close}
         />

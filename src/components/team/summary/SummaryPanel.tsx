@@ -11,6 +11,7 @@ import {
   IconTile,
   ListRow,
   ProgressBar,
+  Text,
   useAnnouncement,
   useBottomPadding,
 } from '../../ui';
@@ -57,25 +58,39 @@ export const SummaryPanel = ({
       <ListRow
         leading={<IconTile {...appearance} isRound />}
         title={title}
-        subtitle={
-          hasProgressBar ? `${ownersText} · ${progressText}` : ownersText
-        }
+        titleWeight="semibold"
         action={
+          // A cross would suggest that it cancels the assignments.
           <IconButton
-            icon="close"
+            icon="chevron-down"
             tone="neutral"
             label={t('team.summary.dismiss')}
             onPress={onDismiss}
             style={styles.dismissButton}
           />
         }
-      />
+      >
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {ownersText}
+        </Text>
+      </ListRow>
       {hasProgressBar && (
-        <ProgressBar
-          progress={assigned / total}
-          label={progressText}
-          style={styles.progressBar}
-        />
+        <View style={styles.progress}>
+          <ProgressBar
+            progress={assigned / total}
+            label={progressText}
+            style={styles.progressBar}
+          />
+          <Text
+            aria-hidden
+            variant="caption"
+            weight="medium"
+            color="textSecondary"
+            style={styles.progressText}
+          >
+            {progressText}
+          </Text>
+        </View>
       )}
       <FlatList
         data={progress.blockingItems}
@@ -102,6 +117,13 @@ const styles = StyleSheet.create({
   },
   // Aligns the visible circle, not its larger touch target, with the gutter.
   dismissButton: { marginEnd: -5 },
-  progressBar: { marginBottom: spacing.md },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.sm,
+  },
+  progressBar: { flex: 1 },
+  progressText: { fontVariant: ['tabular-nums'] },
   rows: { flexGrow: 0 },
 });
