@@ -117,6 +117,31 @@ describe('case actions', () => {
     },
   );
 
+  it('opens the camera from Take photo', async () => {
+    const { app } = await openNewCase();
+
+    await app.press('Take photo');
+
+    expect(await app.findControl('Close camera')).toBeOnTheScreen();
+  });
+
+  it('shows an assignment in the timeline', async () => {
+    const coordinator = await createUser('coordinator');
+    await createUser('officer', {
+      teamId: coordinator.teamId,
+      displayName: 'Priya Nair',
+    });
+    const testCase = await createCase(coordinator);
+    const { app } = await signInAs(coordinator);
+    await app.openCase(testCase);
+
+    await app.press('Assign');
+    await app.press(/^Priya Nair/);
+    await app.press('Assign to Priya Nair');
+
+    expect(await app.findByText('Assigned to Priya Nair')).toBeOnTheScreen();
+  });
+
   it('offers only Documents on a closed case', async () => {
     const { app, testCase } = await listClosedCase();
 

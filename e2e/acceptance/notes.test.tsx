@@ -1,7 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
-import { createCase, createUser, crm, openNewCase, signInAs } from '../support';
-import { pressTwice } from '../support/jest/pressTwice';
-import { waitForTimeline } from '../support/jest/waitForTimeline';
+import {
+  createCase,
+  createUser,
+  crm,
+  openNewCase,
+  pressTwice,
+  signInAs,
+  waitForTimeline,
+} from '../support';
 
 const NOTE = 'Exits are clear.';
 
@@ -96,6 +102,51 @@ describe('saving a note', () => {
       textAlign: 'right',
     });
     expect(app.getByText(NOTE)).toHaveStyle({ textAlign: 'left' });
+  });
+});
+
+describe('an unsent note', () => {
+  async function queueNote() {
+    const context = await openNewCase();
+    await typeNote(context.app);
+    context.phone.setAirplaneMode(true);
+    await context.app.press('Save note');
+    await context.app.findByText('Pending');
+    return context;
+  }
+
+  it('opens from its timeline entry', async () => {
+    const { app } = await queueNote();
+
+    await app.press('Pending');
+
+    expect(await app.findControl('Copy text')).toBeOnTheScreen();
+  });
+
+  it('is marked in the timeline once the server rejects it', async () => {
+    const { app, user } = await openNewCase();
+    await typeNote(app);
+    await crm.addFault({
+      kind: 'status',
+      statusCode: 403,
+      target: 'commit',
+      userId: user.id,
+    });
+
+    await app.press('Save note');
+
+    expect(await app.findByText('Couldn’t send')).toBeOnTheScreen();
+  });
+
+  it('stays reachable after its case becomes unavailable', async () => {
+    const { app, phone, user, testCase } = await queueNote();
+    await crm.changeCase(testCase.id, { actorId: user.id, ownerId: null });
+    phone.setAirplaneMode(false);
+    await app.findByText('Case no longer available');
+
+    await app.press('1 change couldn’t be sent');
+
+    expect(await app.findByText(NOTE)).toBeOnTheScreen();
   });
 });
 

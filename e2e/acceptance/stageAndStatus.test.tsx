@@ -1,6 +1,4 @@
-import { crm, openNewCase } from '../support';
-import { pressTwice } from '../support/jest/pressTwice';
-import { waitForTimeline } from '../support/jest/waitForTimeline';
+import { crm, openNewCase, pressTwice, waitForTimeline } from '../support';
 
 const COMMENT = 'Comment (optional)';
 
@@ -41,6 +39,28 @@ describe('Change stage', () => {
         /Trade licence, Insurance certificate and Fire safety certificate/,
       ),
     ).toBeOnTheScreen();
+  });
+
+  it('opens Upload with the missing category selected', async () => {
+    const { app } = await openNewCase({ stage: 'Inspection' });
+    await app.press('Change stage');
+
+    await app.press('Upload now');
+
+    expect(await app.findByText('Inspection report')).toBeOnTheScreen();
+  });
+
+  it('keeps the comment while the user is on Upload', async () => {
+    const { app } = await openNewCase();
+    await app.press('Change stage');
+    await app.enterText(COMMENT, 'Fee received.');
+    await app.press('Upload now');
+    await app.findControl('Photo library');
+
+    await app.press('Back');
+    await app.press('Change stage');
+
+    expect(await app.findByDisplayValue('Fee received.')).toBeOnTheScreen();
   });
 
   it('only warns about a missing category at another stage', async () => {

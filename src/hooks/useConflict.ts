@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useUserSession } from '../context/UserSessionContext';
+import { queryKeys } from '../sync/cache/queryKeys';
 import type { CaseDetail } from '../types/api';
 import { getReapplyBlocker, type StateChangeItem } from '../utils/conflicts';
 import { listMissingCategories } from '../utils/documentSlots';
@@ -16,9 +18,14 @@ type Conflict = { serverCase?: CaseDetail } & (
 /** Evaluates the conflicting `item` against the reloaded case and the rule of its stage. */
 export function useConflict(item: StateChangeItem): Conflict {
   const { t } = useTranslation();
+  const { queryClient } = useUserSession();
   const caseQuery = useCase(item.caseId);
   const rulesQuery = useStageRules();
-  const { serverCase } = caseQuery;
+  // If the reload failed, the cache still holds the version that the server refused.
+  const isCacheOutdated =
+    caseQuery.serverCase?.rowVersion === item.baseRowVersion &&
+    queryClient.getQueryState(queryKeys.case(item.caseId))?.status === 'error';
+  const serverCase = isCacheOutdated ? undefined : caseQuery.serverCase;
   const rule = useStageRule(serverCase?.stage);
 
   if (serverCase === null) {

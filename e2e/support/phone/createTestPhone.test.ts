@@ -1,6 +1,7 @@
 import { createLargeJpeg, createPdf, MEGABYTE } from '../fixtures';
 import { createCase, createPhone, createUser, crm } from '../jest/testData';
 import { waitUntil } from '../waitUntil';
+import { getSession } from './runtimeAccess';
 
 function requestHealth(services) {
   return fetch(`${services.serverUrl}/health/live`);
@@ -57,6 +58,8 @@ describe('airplane mode', () => {
     const { id: caseId } = await createCase(user);
     const phone = await createPhone();
     await phone.signIn(user);
+    await getSession(phone).api.registerDevice(await phone.push.getToken());
+    await phone.push.startDelivery();
     await phone.waitForPushConnection();
     phone.setAirplaneMode(true);
     await crm.changeCase(caseId, { actorId: actor.id, note: 'Please call.' });

@@ -6,7 +6,7 @@ import { layout, spacing } from '../../theme';
 import type { Notice } from '../../types/api';
 import { formatTime } from '../../utils/formatDate';
 import { IconTile, Text, Touchable } from '../ui';
-import { EVENT_APPEARANCE } from './noticeAppearance';
+import { getNoticeAppearance } from './noticeAppearance';
 
 /** Inserts word joiners, so that no line breaks inside a reference such as TL-2027-00014. */
 function joinReferences(text: string): string {
@@ -33,7 +33,7 @@ export const NoticeRow = memo(
         onPress={() => onPress(notice)}
         style={styles.row}
       >
-        <IconTile {...EVENT_APPEARANCE[notice.event]} isRound />
+        <IconTile {...getNoticeAppearance(notice)} isRound />
         <View style={styles.content}>
           <View style={styles.heading}>
             <Text weight="semibold" style={styles.content}>

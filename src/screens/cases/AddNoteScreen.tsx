@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CopyButton } from '../../components/cases/detail/CopyButton';
-import { DiscardDraftSheet } from '../../components/cases/notes/DiscardDraftSheet';
 import { NoteStatusLine } from '../../components/cases/notes/NoteStatusLine';
 import { useNoteForm } from '../../components/cases/notes/useNoteForm';
+import { ConfirmRemovalSheet } from '../../components/documents/ConfirmRemovalSheet';
 import {
   ActionBar,
   Button,
@@ -53,7 +53,6 @@ export const AddNoteScreen = ({
 
   function discardDraft(): void {
     form.setText('');
-    discardSheet.close();
     runAfterSheet(closeScreen);
   }
 
@@ -121,10 +120,14 @@ export const AddNoteScreen = ({
           />
         )}
       </ActionBar>
-      <DiscardDraftSheet
+      <ConfirmRemovalSheet
         isVisible={discardSheet.isVisible}
+        title={t('caseDetail.note.discardTitle')}
+        message={t('caseDetail.note.discardMessage')}
+        keepLabel={t('common.discardPrompt.keepEditing')}
+        removeLabel={t('common.discard')}
+        onRemove={discardDraft}
         onClose={discardSheet.close}
-        onDiscard={discardDraft}
       />
     </Screen>
   );

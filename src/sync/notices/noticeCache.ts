@@ -4,6 +4,7 @@ import type {
   UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 import { hasErrorCode } from '../../api/apiError';
+import { reloadCase } from '../cache/caseCache';
 import { queryKeys } from '../cache/queryKeys';
 import { getServerTime } from '../serverTime';
 import type { SyncContext } from '../syncContext';
@@ -98,14 +99,14 @@ export function markNoticesRead(context: SyncContext, mark: ReadMark): void {
   refreshNotices(queryClient);
 }
 
-/** Marks the tapped notices as read, and their case as stale: the cached one may predate them. */
+/** Marks the tapped notices as read and reloads their case, since the cached one may predate them. */
 export function recordNoticeTap(
   context: SyncContext,
   caseId: string,
   noticeIds: string[],
-): void {
+): Promise<void> {
   markNoticesRead(context, { ids: noticeIds });
-  context.queryClient.invalidateQueries({ queryKey: queryKeys.case(caseId) });
+  return reloadCase(context, caseId);
 }
 
 /** A refresh costs one request for each cached page. */

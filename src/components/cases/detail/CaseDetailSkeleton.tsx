@@ -14,15 +14,16 @@ const RowSkeleton = (): ReactElement => (
 );
 
 export const CaseDetailSkeleton = (): ReactElement => (
-  <SkeletonGroup style={styles.group}>
-    <Skeleton width={64} />
-    <Skeleton width="80%" height={22} />
-    <Skeleton width="50%" />
-    <View style={styles.row}>
-      <Skeleton width={64} height={24} />
-      <Skeleton width={64} height={24} />
-    </View>
-    <Skeleton height={5} />
+  <SkeletonGroup>
+    <Card style={styles.header}>
+      <Skeleton width={64} />
+      <Skeleton width="80%" height={22} />
+      <Skeleton width="50%" />
+      <View style={styles.row}>
+        <Skeleton width={64} height={24} />
+        <Skeleton width={64} height={24} />
+      </View>
+    </Card>
     <View style={styles.tiles}>
       <Card style={styles.tile} />
       <Card style={styles.tile} />
@@ -36,19 +37,19 @@ export const CaseDetailSkeleton = (): ReactElement => (
       <Skeleton width="65%" />
       <Skeleton width="85%" />
     </Card>
-    <View style={styles.section}>
+    <Card style={styles.section}>
       <RowSkeleton />
       <RowSkeleton />
       <RowSkeleton />
-    </View>
+    </Card>
   </SkeletonGroup>
 );
 
 const styles = StyleSheet.create({
-  group: { paddingTop: spacing.xs },
+  header: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
-  tiles: { flexDirection: 'row', gap: spacing.sm, marginTop: 20 },
+  tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: { flex: 1, height: 62 },
-  section: { gap: spacing.xl, marginTop: spacing.xl },
+  section: { gap: spacing.xl },
 });

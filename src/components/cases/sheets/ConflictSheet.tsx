@@ -71,7 +71,7 @@ const StateConflictSheet = ({
         onPress={onClose}
         style={styles.closeButton}
       />
-      <Text variant="caption" color="textMuted" isCentered numberOfLines={2}>
+      <Text variant="caption" color="textMuted" isCentered numberOfLines={1}>
         {item.caseReference} · {item.caseTitle}
       </Text>
       {conflict.status === 'blocked' && (
