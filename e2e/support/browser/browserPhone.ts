@@ -15,8 +15,6 @@ const CONTROL_ROLES = [
   'switch',
   'tab',
 ] as const;
-// React Native's animations run in JavaScript, so Playwright cannot wait for them.
-const ANIMATION_DURATION_MS = 500;
 
 export interface PhoneOptions {
   /** The account to sign in with. Without it, the phone stays on Sign-in. */
@@ -38,7 +36,6 @@ export interface BrowserPhone {
   pickFiles(name: Name, files: Fixture[] | string[]): Promise<void>;
   setAirplaneMode(isEnabled: boolean): Promise<void>;
   setForeground(isForeground: boolean): Promise<void>;
-  saveScreenshot(path: string): Promise<void>;
 }
 
 function locateControl(page: Page, name: Name): Locator {
@@ -108,10 +105,6 @@ export async function openBrowserPhone(
         value => window.previewDevice.isForeground.setValue(value),
         isForeground,
       ),
-    async saveScreenshot(path) {
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path });
-    },
   };
 
   await page.goto(login ? `${previewUrl}/?login=${login}` : previewUrl);

@@ -1,0 +1,7 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../../playwright.config';
+
+export default defineConfig(baseConfig, {
+  testDir: '.',
+  timeout: 180_000,
+});
