@@ -1,0 +1,111 @@
+import type { UserSession } from '../../src/runtime/userSession';
+import { reloadCase } from '../../src/sync/cache/caseCache';
+import type { OutboxItem } from '../../src/types/outbox';
+import {
+  listOutboxItems,
+  readCachedCase,
+} from '../support/phone/runtimeAccess';
+import { skipBackoff } from './drain';
+import { pickState } from './invariants/timeline';
+import { selectOption } from './scenario';
+import type { SimulatedUser, Team } from './team';
+
+export interface CommandContext {
+  user: SimulatedUser;
+  session: UserSession;
+  team: Team;
+  selector: number;
+}
+
+export interface Command {
+  name: string;
+  /** The frequency, relative to the other commands. */
+  weight: number;
+  run(context: CommandContext): unknown;
+}
+
+export async function discardItem(
+  { session, team }: CommandContext,
+  { id, state }: OutboxItem,
+): Promise<void> {
+  team.writesById.get(id)!.isDiscarded = true;
+  team.counts.addCount('Decisions', `discard ${state}`);
+  await session.outbox.discardItem(id);
+}
+
+/** Re-applies or retries two times in three, and otherwise discards. */
+async function resolveItem(
+  context: CommandContext,
+  item: OutboxItem,
+  index: number,
+): Promise<void> {
+  const { user, session, team, selector } = context;
+  const serverCase = readCachedCase(user.phone, item.caseId);
+  if (!serverCase || (selector + index) % 3 === 0) {
+    await discardItem(context, item);
+  } else if (item.state === 'conflict') {
+    team.writesById.get(item.id)!.seenState = pickState(serverCase);
+    team.counts.addCount('Decisions', 're-apply');
+    session.outbox.reapplyItem(item.id, serverCase);
+  } else {
+    team.counts.addCount('Decisions', 'retry');
+    session.outbox.retryItems([item.id]);
+  }
+}
+
+/** What users do between writes. None of these is a fault. */
+export const USER_COMMANDS: Command[] = [
+  {
+    name: 'wait for the outbox',
+    weight: 30,
+    run: ({ user }) => skipBackoff(user.phone),
+  },
+  {
+    name: 'go offline',
+    weight: 4,
+    run: ({ user }) => user.phone.setAirplaneMode(true),
+  },
+  {
+    name: 'go online',
+    weight: 8,
+    run: ({ user }) => user.phone.setAirplaneMode(false),
+  },
+  {
+    name: 'return to the foreground',
+    weight: 3,
+    run: ({ user }) => {
+      user.phone.setForeground(false);
+      user.phone.setForeground(true);
+    },
+  },
+  {
+    name: 'open a case',
+    weight: 8,
+    run: ({ session, team, selector }) => {
+      reloadCase(session, selectOption(team.cases, selector)!.initialCase.id);
+    },
+  },
+  {
+    name: 'resolve failed and conflicting items',
+    weight: 20,
+    run: context =>
+      Promise.all(
+        listOutboxItems(context.user.phone)
+          .filter(({ state }) => state === 'failed' || state === 'conflict')
+          .map((item, index) => resolveItem(context, item, index)),
+      ),
+  },
+  {
+    name: 'discard an unsent item',
+    weight: 4,
+    run: context => {
+      const item = selectOption(
+        listOutboxItems(context.user.phone).filter(
+          ({ state, mayBeSaved }) => state === 'pending' && !mayBeSaved,
+        ),
+        context.selector,
+      );
+      return item && discardItem(context, item);
+    },
+  },
+];

@@ -1,0 +1,41 @@
+import fc, { type Arbitrary } from 'fast-check';
+import type { Role } from '../../src/types/api';
+import { USER_COMMANDS } from './commands';
+import { FAULTS } from './faults';
+import { INVARIANTS, type Invariant } from './invariants';
+import { assertNoConflict } from './invariants/conflicts';
+import { createScenarioArbitrary, type Scenario } from './scenario';
+
+export interface Suite {
+  name: string;
+  /** The suite's share of the run's writes. */
+  writePercentage: number;
+  scenarios: Arbitrary<Scenario>;
+  invariants: Invariant[];
+}
+
+export const SUITES: Suite[] = [
+  {
+    name: 'One user without faults',
+    writePercentage: 20,
+    scenarios: createScenarioArbitrary({
+      // A coordinator can make all five kinds of write. The officer only receives assignments.
+      roles: fc.constant<Role[]>(['coordinator', 'officer']),
+      writerCount: 1,
+      commands: USER_COMMANDS,
+    }),
+    invariants: [...INVARIANTS, assertNoConflict],
+  },
+  {
+    name: 'Three users with faults',
+    writePercentage: 80,
+    scenarios: createScenarioArbitrary({
+      roles: fc
+        .constantFrom<Role>('officer', 'coordinator', 'manager')
+        .map(thirdRole => ['officer', 'coordinator', thirdRole]),
+      writerCount: 3,
+      commands: [...USER_COMMANDS, ...FAULTS],
+    }),
+    invariants: INVARIANTS,
+  },
+];
