@@ -1,4 +1,4 @@
-import type { RequestBody, SessionGrant } from '../types/api';
+import type { RequestBody, ResponseBody, SessionGrant } from '../types/api';
 import {
   addBearerToken,
   createJsonExchange,
@@ -15,10 +15,7 @@ export interface PublicApi {
     signal: AbortSignal,
   ): Promise<SessionGrant>;
   deleteSession(accessToken: string): Promise<void>;
-  getAppRelease(): Promise<{
-    minimumVersion: string;
-    updateUrl: string | null;
-  }>;
+  getAppRelease(): Promise<ResponseBody<'getAppRelease'>>;
 }
 
 export function createPublicApi(transport: Transport): PublicApi {
