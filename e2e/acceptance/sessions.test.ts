@@ -146,6 +146,27 @@ describe('after a forced sign-in', () => {
   });
 });
 
+describe('a denied sign-in', () => {
+  it('keeps the unsent work of a user without a role visible', async () => {
+    const { phone, user, caseId } = await createSyncedPhone();
+    await crm.setRole(user.id, null);
+    const id = await enqueueNote(phone, caseId);
+    await waitUntil(() => getStatus(phone) === 'noAccess');
+
+    await phone.signIn(user);
+
+    expect(listOutboxItems(phone)).toMatchObject([{ id }]);
+  });
+
+  it("hides the unsent work of another user's expired session", async () => {
+    const { phone } = await expireSessionWithUnsentWork();
+
+    await phone.signIn(await createUser(null));
+
+    expect(listOutboxItems(phone)).toEqual([]);
+  });
+});
+
 describe('signing out', () => {
   it('clears storage, keychain and files while offline', async () => {
     const { phone, user, testCase } = await createSyncedPhone();

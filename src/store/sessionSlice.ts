@@ -17,7 +17,14 @@ export const sessionSlice = createSlice({
       status: 'signedIn',
       profile: action.payload,
     }),
-    signInDenied: (): SessionState => ({ status: 'noAccess', profile: null }),
+    /**
+     * A denial does not identify the account. From Sign-in it can be another
+     * person's, whose sign-out must not delete the previous user's unsent work.
+     */
+    signInDenied: (state): SessionState =>
+      state.status === 'noAccess'
+        ? state
+        : { status: 'noAccess', profile: null },
     profileRefreshed(state, action: PayloadAction<UserProfile>) {
       state.profile = action.payload;
     },
