@@ -58,7 +58,6 @@ describe('a write', () => {
     const request = phone.network.holdRequest(NOTE_REQUEST);
     const id = await enqueueNote(phone, caseId);
     await request.waitUntilHeld();
-    await phone.runtime.store.flushState();
 
     await phone.restart();
 

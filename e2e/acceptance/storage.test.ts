@@ -1,5 +1,5 @@
 import { refreshCache } from '../../src/sync/cache/refreshCache';
-import { createCase, renderApp } from '../support';
+import { createCase, renderApp, waitForTimeline } from '../support';
 import { createSyncedPhone } from '../support/jest/syncedPhone';
 import {
   enqueueNote,
@@ -52,6 +52,27 @@ describe('the stored outbox', () => {
     await phone.restart();
 
     expect(listOutboxItems(phone)).toMatchObject([{ id: itemId }]);
+  });
+
+  it('records a send before its request leaves the phone', async () => {
+    const { phone, caseId } = await createPhoneWithUnsentNote();
+    phone.storage.holdWrites();
+
+    phone.setAirplaneMode(false);
+    await getSession(phone).api.getCase(caseId);
+
+    expect(phone.network.getRequests('/notes')).toEqual([]);
+  });
+
+  it('is sent even if storage can no longer be written', async () => {
+    const { phone, caseId, itemId } = await createPhoneWithUnsentNote();
+    phone.storage.failOperation('write');
+
+    phone.setAirplaneMode(false);
+
+    expect((await waitForTimeline(caseId)).timeline).toMatchObject([
+      { id: itemId },
+    ]);
   });
 
   it('opens even if the cache is corrupt', async () => {

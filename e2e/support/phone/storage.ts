@@ -11,6 +11,8 @@ export interface TestStorage extends KeyValueStorage {
   failOperation(operation: Operation): void;
   /** Delays the result of every read until `clearFaults`. */
   holdReads(): void;
+  /** Delays the effect of every write until `clearFaults`. */
+  holdWrites(): void;
   /** Lowers the capacity to the current size, so that data can grow only after a removal. */
   fillCapacity(): void;
   clearFaults(): void;
@@ -21,6 +23,7 @@ export function createTestStorage(): TestStorage {
   const memory = createMemoryStorage(entries);
   const failingOperations = new Set<Operation>();
   let readRelease: Deferred | undefined;
+  let writeRelease: Deferred | undefined;
   let capacity: number | undefined;
 
   function getSize(): number {
@@ -56,6 +59,9 @@ export function createTestStorage(): TestStorage {
     multiGet: keys => applyReadFaults(memory.multiGet(keys)),
     async setItem(key, value) {
       throwIfFailing('write');
+      if (writeRelease) {
+        await writeRelease.promise;
+      }
       const growth = value.length - (entries.get(key)?.length ?? 0);
       if (capacity !== undefined && getSize() + growth > capacity) {
         throw new Error('database or disk is full (code 13 SQLITE_FULL)');
@@ -70,6 +76,9 @@ export function createTestStorage(): TestStorage {
     holdReads() {
       readRelease ??= createDeferred();
     },
+    holdWrites() {
+      writeRelease ??= createDeferred();
+    },
     fillCapacity() {
       capacity = getSize();
     },
@@ -78,6 +87,8 @@ export function createTestStorage(): TestStorage {
       capacity = undefined;
       readRelease?.resolve();
       readRelease = undefined;
+      writeRelease?.resolve();
+      writeRelease = undefined;
     },
   };
 }

@@ -77,6 +77,8 @@ export function createOutboxProcessor(context: SyncContext): OutboxProcessor {
     store.dispatch(
       itemsUpdated({ ids: [item.id], changes: { state: 'sending' } }),
     );
+    // Only a stored `sending` state tells the next launch that the write may be saved.
+    await store.flushState().catch(context.reportError);
     try {
       await acknowledgeItem(
         context,
