@@ -19,6 +19,17 @@ describe('captureWriteBase', () => {
     );
   });
 
+  it('inherits the older version if only the first change was re-applied', () => {
+    const unsentItems = [
+      { kind: 'status', baseRowVersion: 'v2' },
+      { kind: 'stage', baseRowVersion: 'v1' },
+    ];
+
+    expect(captureWriteBase({ ...SEEN_CASE, unsentItems }).baseRowVersion).toBe(
+      'v1',
+    );
+  });
+
   it('ignores the version of a queued note', () => {
     const unsentItems = [{ kind: 'note', baseRowVersion: 'v1' }];
 

@@ -17,11 +17,12 @@ export function isSameState(first: CaseState, second: CaseState): boolean {
 
 /**
  * Records the case as the user sees it. A queued state change can hide a
- * colleague's newer change from the screen, so its version is inherited.
+ * colleague's newer change from the screen, so its version is inherited: that
+ * of the last one, because Re-apply renews only the first.
  */
 export function captureWriteBase(caseView: CaseView): WriteBase {
   const { stage, status, ownerId, ownerName } = caseView;
-  const queuedChange = caseView.unsentItems?.find(isStateChange);
+  const queuedChange = caseView.unsentItems?.filter(isStateChange).at(-1);
   return {
     baseRowVersion: queuedChange?.baseRowVersion ?? caseView.rowVersion,
     baseModifiedOn: caseView.modifiedOn,
