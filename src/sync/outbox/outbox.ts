@@ -13,6 +13,7 @@ import { deleteUnsentFile } from '../files/storedFiles';
 import type { SyncContext } from '../syncContext';
 import { hasFailedTransiently } from './itemRules';
 import { createOutboxProcessor } from './outboxProcessor';
+import { rebaseLaterItems } from './rebaseItems';
 import { saveWrites } from './saveWrites';
 import { captureWriteBase } from './writeBase';
 
@@ -90,13 +91,18 @@ export function createOutbox(context: SyncContext): Outbox {
     },
 
     async discardItem(id) {
-      const item = selectOutboxItems(store.getState()).find(
-        candidate => candidate.id === id,
-      );
+      const items = selectOutboxItems(store.getState());
+      const item = items.find(candidate => candidate.id === id);
       if (!item) {
         return;
       }
       processor.abortSend(id);
+      // The removal can start the next send, so the later items are updated first.
+      for (const { id: laterId, baseState } of rebaseLaterItems(item, items)) {
+        store.dispatch(
+          itemsUpdated({ ids: [laterId], changes: { baseState } }),
+        );
+      }
       store.dispatch(itemsRemoved([id]));
       if (item.state === 'sending' || item.mayBeSaved) {
         reloadCase(context, item.caseId);
