@@ -102,7 +102,7 @@ describe('Change stage', () => {
     await app.press('Change stage');
     await app.press(/^Closed/);
 
-    await app.press('Move to Closed');
+    await app.press('Close case');
     await app.findByText('Close this case?');
     expect(await crm.getCase(testCase.id)).toMatchObject({ stage: 'Intake' });
     await app.press('Yes, close case');

@@ -95,6 +95,7 @@ export const caseDetail = {
     back: 'Send back',
     close: 'Close without a decision',
     submit: 'Move to {{stage}}',
+    submitClosure: 'Close case',
     confirmTitle: 'Close this case?',
     confirm: 'Yes, close case',
     missingTitle_one: 'Required document missing',

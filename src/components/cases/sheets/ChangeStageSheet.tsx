@@ -27,6 +27,7 @@ function createStageOption(
     return {
       ...option,
       description: t('caseDetail.stage.close'),
+      submitLabel: t('caseDetail.stage.submitClosure'),
       confirmation: {
         title: t('caseDetail.stage.confirmTitle'),
         label: t('caseDetail.stage.confirm'),
