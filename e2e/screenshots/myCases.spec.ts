@@ -1,9 +1,68 @@
 import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
+import {
+  addNote,
+  openCase,
+  openNewCase,
+  openSyncedPhone,
+  refreshCases,
+} from './caseScenes';
+import { createLongNameTeam } from './longNames';
 
-test('My Cases of an officer', async ({ openPhone }) => {
-  const phone = await openPhone({ login: 'officer' });
-  await phone.page.getByText(/cases saved for offline/).waitFor();
+for (const login of ['officer', 'officer-empty', 'coordinator', 'manager']) {
+  test(`My Cases of ${login}`, async ({ openPhone }) => {
+    const phone = await openSyncedPhone(openPhone, login);
 
-  await captureScreen(phone, 'my-cases/officer');
+    await captureScreen(phone, `my-cases/${login}`);
+  });
+}
+
+test('My Cases with long names', async ({ crm, openPhone }) => {
+  const { user } = await createLongNameTeam(crm, 'officer');
+  const phone = await openSyncedPhone(openPhone, user.login);
+
+  await captureScreen(phone, 'my-cases/long-names');
+});
+
+test('My Cases before the first load', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await page.goto(new URL('/?login=officer', page.url()).href);
+  let abortRequest;
+  await page.route('**/api/caseload*', route => {
+    abortRequest = () => route.abort();
+  });
+  await phone.press('Sign in with work account');
+  await page.getByText('Loading your cases').waitFor();
+  await captureScreen(phone, 'my-cases/loading');
+
+  await abortRequest();
+  await page.getByText('Couldn’t load your cases').waitFor();
+  await captureScreen(phone, 'my-cases/error');
+
+  await phone.setAirplaneMode(true);
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'my-cases/offline-unsaved');
+});
+
+test('My Cases after a failed refresh', async ({ crm, openPhone }) => {
+  const { phone, user } = await openNewCase({ crm, openPhone });
+  await phone.press('Back');
+  await crm.addFault({ kind: 'status', statusCode: 503, userId: user.id });
+  await refreshCases(phone);
+  await phone.page.getByRole('alert').waitFor();
+
+  await captureScreen(phone, 'my-cases/error-toast');
+});
+
+test('My Cases offline', async ({ openPhone }) => {
+  const phone = await openSyncedPhone(openPhone, 'officer');
+  await phone.setAirplaneMode(true);
+  await captureScreen(phone, 'my-cases/offline');
+
+  await openCase(phone, 'TL-2026-04817');
+  await addNote(phone, 'Fire exits are clear.');
+  await phone.press('Back');
+  await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'my-cases/pending');
 });

@@ -1,0 +1,55 @@
+import { test } from '../support/browser/test';
+import { captureScreen } from './captureScreen';
+import { openCase, openSyncedPhone, scrollToTimeline } from './caseScenes';
+import { createLongNameTeam } from './longNames';
+
+const REFERENCES_BY_STAGE = {
+  intake: 'TL-2026-04955',
+  review: 'TL-2026-04817',
+  inspection: 'TL-2026-04902',
+  decision: 'TL-2026-04871',
+};
+
+for (const login of ['officer', 'coordinator', 'manager']) {
+  test(`Case Detail of ${login} at each stage`, async ({ openPhone }) => {
+    const phone = await openSyncedPhone(openPhone, login);
+    if (login !== 'officer') {
+      await phone.press('Team Queue');
+      await phone.press(/^Whole team/);
+    }
+
+    for (const [stage, reference] of Object.entries(REFERENCES_BY_STAGE)) {
+      await phone.page.getByRole('searchbox').fill(reference);
+      await openCase(phone, reference);
+      await captureScreen(phone, `case-detail/${login}-${stage}`);
+      await phone.press('Back');
+    }
+  });
+}
+
+test('Closed case and its timeline', async ({ openPhone }) => {
+  const phone = await openSyncedPhone(openPhone, 'officer');
+  await phone.page.getByRole('searchbox').fill('Saltmarsh Cottage');
+  await phone.press('Stage');
+  await phone.press('Closed');
+  await phone.press('Done');
+  await openCase(phone, 'TL-2026-04633');
+  await captureScreen(phone, 'case-detail/closed');
+
+  await scrollToTimeline(phone);
+  await captureScreen(phone, 'case-detail/timeline');
+});
+
+test('Case Detail with long names', async ({ crm, openPhone }) => {
+  const { colleague, caseDetail } = await createLongNameTeam(crm, 'officer', {
+    notes: [`Plans: https://example.org/${'east-wing-'.repeat(8)}plans.pdf`],
+  });
+  const phone = await openSyncedPhone(openPhone, colleague.login);
+  await phone.press('Team Queue');
+  await phone.press(/^Whole team/);
+  await openCase(phone, caseDetail.reference);
+  await captureScreen(phone, 'case-detail/long-names');
+
+  await scrollToTimeline(phone);
+  await captureScreen(phone, 'case-detail/long-names-timeline');
+});
