@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser/test';
-import { createLargeJpeg, MEGABYTE } from '../support/fixtures';
+import { createLargeJpeg, MEGABYTE, writeFixture } from '../support/fixtures';
 
 test('a 12 MB photo uploaded in the preview is compressed and fills its slot', async ({
   crm,
   openPhone,
-}) => {
+}, { outputDir }) => {
   const {
     id: ownerId,
     teamId,
@@ -18,7 +18,9 @@ test('a 12 MB photo uploaded in the preview is compressed and fills its slot', a
   await phone.press(new RegExp(reference));
   await phone.press(/^Documents/);
   await phone.press('Add trade licence');
-  await phone.pickFiles('Photo library', [photo]);
+  await phone.pickFiles('Photo library', [
+    await writeFixture(photo, outputDir),
+  ]);
   await phone.press('Upload 1 file');
   await phone.press('Done');
 

@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import sharp from 'sharp';
 
 export const MEGABYTE = 1024 * 1024;
@@ -56,4 +58,15 @@ export function createPdf({
   const trailer = '\ntrailer <</Root 1 0 R>>\n%%EOF\n';
   const buffer = Buffer.from(body.padEnd(sizeBytes - trailer.length) + trailer);
   return { name, mimeType: 'application/pdf', buffer };
+}
+
+/** Returns the path of the written file. Playwright takes seconds to pass a large fixture to a page as a buffer. */
+export async function writeFixture(
+  { name, buffer }: Fixture,
+  outputDirectory: string,
+): Promise<string> {
+  const path = join(outputDirectory, name);
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(path, buffer);
+  return path;
 }

@@ -5,17 +5,25 @@ import {
   type ReactElement,
 } from 'react';
 import type { ViewfinderProps } from '../../../src/services/media';
+import { useObservable } from '../useObservable';
 import { renderCameraScene } from './cameraScene';
 
 export const SceneViewfinder = ({
   ref,
   isActive,
+  onError,
 }: ViewfinderProps): ReactElement => {
+  const hasCamera = useObservable(window.previewDevice.hasCamera);
   const [sceneUri, setSceneUri] = useState<string>();
   useImperativeHandle(ref, () => ({ capturePhoto: renderCameraScene }), []);
   useEffect(() => {
     renderCameraScene().then(setSceneUri);
   }, []);
+  useEffect(() => {
+    if (!hasCamera) {
+      onError(new Error('The device has no camera'));
+    }
+  }, [hasCamera, onError]);
 
   return (
     <div className="viewfinder">

@@ -25,6 +25,7 @@ export interface SystemSheetContent {
 /** The state of the simulated phone, which the control panel and browser tests change. */
 export interface PreviewDevice {
   cameraPermission: FakePermission;
+  hasCamera: Observable<boolean>;
   isAirplaneMode: Observable<boolean>;
   isForeground: Observable<boolean>;
   /** The id of the user who signed in most recently. */
@@ -66,6 +67,7 @@ export function createPreviewDevice(): PreviewDevice {
   const isForeground = createObservable(true);
   const device: PreviewDevice = {
     cameraPermission: createFakePermission('undetermined'),
+    hasCamera: createObservable(true),
     isAirplaneMode,
     isForeground,
     lastUserId: createObservable<string | null>(null),

@@ -1,0 +1,70 @@
+import type { NewCase } from '../../server/dev/control/types';
+import type { BrowserPhone } from '../support/browser/browserPhone';
+import type { PreviewTools } from '../support/browser/runWithPreview';
+
+/** Signs in a new coordinator, who may make every kind of write, and opens their one case, at Inspection. */
+export async function openSiteVisit(
+  { crm, openPhone }: PreviewTools,
+  caseFields: Partial<NewCase> = {},
+) {
+  const user = await crm.createUser({
+    role: 'coordinator',
+    displayName: 'Leila Mansour',
+  });
+  const { id: caseId, reference } = await crm.createCase({
+    teamId: user.teamId,
+    ownerId: user.id,
+    reference: 'TL-2026-04902',
+    title: 'Red Dunes Camp new licence',
+    stage: 'Inspection',
+    ...caseFields,
+  });
+  const phone = await openPhone({ login: user.login });
+  await phone.page.getByText(/saved for offline/).waitFor();
+  await phone.press(new RegExp(reference));
+  return { phone, user, caseId };
+}
+
+export async function pressInOrder(
+  phone: BrowserPhone,
+  ...names: (string | RegExp)[]
+): Promise<void> {
+  for (const name of names) {
+    await phone.press(name);
+  }
+}
+
+/** Starts and ends on Case Detail. */
+export async function saveNote(phone: BrowserPhone): Promise<void> {
+  await phone.press('Add note');
+  await phone.page
+    .getByRole('textbox', { name: 'Note' })
+    .fill('Twelve tents checked. Extinguisher missing at the kitchen tent.');
+  await phone.press('Save note');
+}
+
+/** Starts and ends on Case Detail. */
+export function submitPhoto(phone: BrowserPhone): Promise<void> {
+  return pressInOrder(
+    phone,
+    'Take photo',
+    'Shutter',
+    'Done',
+    'Upload 1 file',
+    'Done',
+  );
+}
+
+export async function limitBandwidth(
+  { page }: BrowserPhone,
+  bytesPerSecond: number,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: bytesPerSecond,
+    uploadThroughput: bytesPerSecond,
+  });
+}
