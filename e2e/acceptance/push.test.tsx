@@ -141,9 +141,7 @@ describe('device registration', () => {
     const { app, phone } = await signInRecipient('undetermined');
     phone.network.failRequest(REGISTER_REQUEST, 500, 1);
     await app.press('Turn on notifications');
-    await waitUntil(
-      () => phone.network.getRequests(REGISTER_REQUEST)[0]?.statusCode,
-    );
+    await waitUntil(() => phone.network.getRequests(REGISTER_REQUEST)[0]);
 
     await triggerRetry(phone);
 

@@ -264,8 +264,8 @@ describe('select mode', () => {
   });
 
   it('ends with the Android back button, which restores the tab bar', async () => {
-    const { app } = await openSmallQueue();
     jest.replaceProperty(Platform, 'OS', 'android');
+    const { app } = await openSmallQueue();
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await app.press('Select');
     await waitUntil(() => !app.queryByRole('tab', { name: 'Team Queue' }));

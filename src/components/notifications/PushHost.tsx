@@ -1,16 +1,14 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useUserSession } from '../../context/UserSessionContext';
-import { useIsOnline } from '../../hooks/storeHooks';
-import { useIsForeground } from '../../hooks/useIsForeground';
 import { usePermission } from '../../hooks/usePermission';
 import { recordNoticeTap } from '../../sync/notices/noticeCache';
 import { createPushRefresh } from '../../sync/notices/pushRefresh';
 import { startPushRegistration } from '../../sync/notices/pushRegistration';
-import type { PushMessage } from '../../types/api';
 import { SlideIn } from '../ui';
 import { NoticeBanner } from './NoticeBanner';
 import { PermissionSheet } from './PermissionSheet';
 import { useMessageBurst } from './useMessageBurst';
+import { usePushTaps } from './usePushTaps';
 
 interface PushHostProps {
   onOpenCase(caseId: string): void;
@@ -22,40 +20,26 @@ export const PushHost = ({
   onOpenNotifications,
 }: PushHostProps): ReactElement => {
   const session = useUserSession();
-  const { push } = session.services;
-  const { status } = usePermission('push');
-  const isOnline = useIsOnline();
-  const isForeground = useIsForeground();
+  const isPermitted = usePermission('push').status === 'granted';
   const { messages, addMessage, dismissBurst } = useMessageBurst();
   const [firstMessage] = messages;
   const caseCount = new Set(messages.map(message => message.caseId)).size;
-  // Android refuses to start the delivery service from the background.
-  const canRegister = status === 'granted' && isOnline && isForeground;
+  usePushTaps(onOpenCase);
 
   useEffect(
-    () => (canRegister ? startPushRegistration(session) : undefined),
-    [canRegister, session],
+    () => (isPermitted ? startPushRegistration(session) : undefined),
+    [isPermitted, session],
   );
 
   useEffect(() => {
     const requestRefresh = createPushRefresh(session);
-    return push.onMessage(message => {
+    return session.services.push.onMessage(message => {
       if (message.userId === session.userId) {
         addMessage(message);
         requestRefresh(message.caseId);
       }
     });
-  }, [addMessage, push, session]);
-
-  const openMessage = useEffectEvent(
-    ({ userId, caseId, noticeId }: PushMessage) => {
-      if (userId === session.userId) {
-        recordNoticeTap(session, caseId, [noticeId]);
-        onOpenCase(caseId);
-      }
-    },
-  );
-  useEffect(() => push.onOpen(message => openMessage(message)), [push]);
+  }, [addMessage, session]);
 
   const openBurst = (caseId: string): void => {
     dismissBurst();
