@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+export const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+
 export function readText(filePath) {
   return readFileSync(filePath, 'utf8');
 }

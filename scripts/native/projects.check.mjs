@@ -3,7 +3,12 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
-import { findFiles, packageJson, readText } from './files.mjs';
+import {
+  ANDROID_MANIFEST_PATH,
+  findFiles,
+  packageJson,
+  readText,
+} from './files.mjs';
 
 const KOTLIN_ROOT = 'android/app/src/main/java';
 
@@ -21,6 +26,19 @@ it('compiles every Swift and Objective-C++ file in the iOS target', () => {
   assert.deepEqual(
     compiledPaths.sort(),
     findFiles('ios/Placard', /\.(swift|mm?)$/),
+  );
+});
+
+it('declares the scene delegate that the iOS 27 SDK requires', () => {
+  const infoPlist = readText('ios/Placard/Info.plist');
+
+  const [, className] = infoPlist.match(
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/,
+  );
+
+  assert.match(
+    readText(`ios/Placard/${className}.swift`),
+    new RegExp(`class ${className}: .*UIWindowSceneDelegate`),
   );
 });
 
@@ -45,7 +63,7 @@ it('keeps every Kotlin file in the source set, under its package', () => {
 });
 
 it('has a Kotlin file for every class in the Android manifest', () => {
-  const manifest = readText('android/app/src/main/AndroidManifest.xml');
+  const manifest = readText(ANDROID_MANIFEST_PATH);
 
   const missingPaths = manifest
     .match(/(?<=android:name=")\.[^"]+/g)

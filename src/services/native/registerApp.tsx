@@ -6,12 +6,22 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
+  type Metrics,
 } from 'react-native-safe-area-context';
 import type { Services } from '..';
 import { App } from '../../../App';
 import { name as appName } from '../../../app.json';
 import { createRuntime, type Runtime } from '../../runtime/createRuntime';
 import { registerBackgroundTasks } from './background/backgroundTasks';
+
+/**
+ * When iOS launches the app in the background, it has no window. Without
+ * metrics the navigator would not mount, and would miss the next link.
+ */
+const INITIAL_METRICS: Metrics = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 /**
  * React passes an uncaught render error directly to native code, message
@@ -32,7 +42,7 @@ export function registerApp(services: Services): Runtime {
     return (
       <ErrorBoundary fallback={null} onError={reportFatalError}>
         <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <SafeAreaProvider initialMetrics={INITIAL_METRICS}>
             <App runtime={runtime} />
           </SafeAreaProvider>
         </GestureHandlerRootView>
