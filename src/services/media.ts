@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { PermissionStatus } from './permissions';
 
-/** A temporary copy that the app owns. */
+/** A temporary copy that the app owns. If copying failed, reading `uri` can fail too. */
 export interface PickedFile {
   uri: string;
   fileName: string | null;

@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Appearance, Linking, Platform, Share } from 'react-native';
-import type { SystemActions, SystemAppearance } from '../device';
+import { Linking, Platform, Share } from 'react-native';
+import type { SystemActions } from '../device';
 
 const DIRECTIONS_URL_PREFIX =
   Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'geo:0,0?q=';
@@ -14,13 +14,5 @@ export const systemActions: SystemActions = {
   copyText: text => Clipboard.setString(text),
   async shareText(text) {
     await Share.share({ message: text });
-  },
-};
-
-export const appearance: SystemAppearance = {
-  setColorScheme(colorScheme) {
-    Appearance.setColorScheme(
-      colorScheme === 'system' ? 'unspecified' : colorScheme,
-    );
   },
 };
