@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { it } from 'node:test';
-import { packageJson } from './files.mjs';
+import {
+  ANDROID_MANIFEST_PATH,
+  findFiles,
+  packageJson,
+  readText,
+} from './files.mjs';
 
 const { dependencies } = JSON.parse(
   execFileSync('npx', ['react-native', 'config']),
@@ -31,4 +36,26 @@ it("omits Crashlytics' build phase, which requires Firebase's files", () => {
   const { ios } = dependencies['@react-native-firebase/crashlytics'].platforms;
 
   assert.deepEqual(ios.scriptPhases, []);
+});
+
+function listPermissions(manifestPath) {
+  const pattern = /(?<=<uses-permission[^>]*android:name=")[^"]+/g;
+  return readText(manifestPath).match(pattern) ?? [];
+}
+
+it("declares or removes every permission in a library's Android sources", () => {
+  const reviewedPermissions = listPermissions(ANDROID_MANIFEST_PATH);
+
+  const unreviewedPermissions = Object.values(dependencies)
+    .filter(({ platforms }) => platforms.android)
+    .flatMap(({ platforms }) =>
+      findFiles(
+        `${platforms.android.sourceDir}/src`,
+        /AndroidManifest\w*\.xml$/,
+      ),
+    )
+    .flatMap(listPermissions)
+    .filter(permission => !reviewedPermissions.includes(permission));
+
+  assert.deepEqual(unreviewedPermissions, []);
 });
