@@ -4,12 +4,14 @@ import { createIdentityClient } from './auth/identity-client.ts';
 import { loadConfig } from './config.ts';
 import { createDynamicsClient } from './crm/dynamics-client.ts';
 import { migrateDatabase } from './db/migrate.ts';
+import { assertWritableDirectory } from './documents/storage.ts';
 import { buildMetricsApp } from './plugins/metrics.ts';
 
 /** Longer than the app's 20 s request timeout, and shorter than the usual 30 s before SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 const config = loadConfig(process.env);
+await assertWritableDirectory(config.documentDirectory);
 await migrateDatabase(config.databaseUrl);
 
 const app = await buildApp({

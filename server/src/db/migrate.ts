@@ -8,9 +8,14 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 
+const CONNECTION_TIMEOUT_MS = 30_000;
+
 /** Applies pending migrations, including the job queue's. An advisory lock, released with the connection, serializes instances that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const client = new pg.Client(databaseUrl);
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('placard.migrate'))");

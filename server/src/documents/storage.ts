@@ -1,5 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import {
+  access,
+  constants,
   mkdir,
   open,
   readdir,
@@ -36,6 +38,21 @@ export function getContentPath(
     );
   }
   return join(documentDirectory, caseId.toLowerCase(), sha256.toLowerCase());
+}
+
+/** A missing directory is not created: it is usually an unmounted volume, and uploads would bypass the backup. */
+export async function assertWritableDirectory(
+  documentDirectory: string,
+): Promise<void> {
+  try {
+    await access(documentDirectory, constants.W_OK);
+    await ensureTempDirectory(documentDirectory);
+  } catch (cause) {
+    throw new Error(
+      `DOCUMENT_DIRECTORY must be an existing, writable directory, received ${documentDirectory}`,
+      { cause },
+    );
+  }
 }
 
 async function ensureTempDirectory(documentDirectory: string): Promise<string> {

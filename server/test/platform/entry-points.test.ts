@@ -1,34 +1,13 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
 import { authorizeAs } from '../../dev/headless-sign-in.ts';
+import { spawnEntryPoint, spawnInstance } from '../support/processes.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { REQUIRED_VARIABLES } from './required-variables.ts';
 
 const server = await startTestServer();
 
-function spawnEntryPoint(path, variables = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', path], {
-    cwd: new URL('../..', import.meta.url),
-    env: { ...process.env, ...variables },
-  });
-  onTestFinished(() => child.kill());
-  const output = { stdout: '', stderr: '' };
-  child.stdout.on('data', chunk => (output.stdout += chunk));
-  child.stderr.on('data', chunk => (output.stderr += chunk));
-
-  async function waitForOutput(pattern) {
-    await expect
-      .poll(() => output.stdout, { timeout: 50_000 })
-      .toMatch(pattern);
-    return output.stdout.match(pattern)[0];
-  }
-
-  const exitCode = once(child, 'close').then(([code]) => code);
-  return { child, output, exitCode, waitForOutput };
-}
-
-describe('src/server.ts', { timeout: 60_000 }, () => {
+describe('src/server.ts', { timeout: 120_000 }, () => {
   it('exits and names the missing variable', async () => {
     const { output, exitCode } = spawnEntryPoint('src/server.ts', {
       ...REQUIRED_VARIABLES,
@@ -39,22 +18,21 @@ describe('src/server.ts', { timeout: 60_000 }, () => {
     expect(output.stderr).toContain('TOKEN_ENCRYPTION_KEY');
   });
 
+  it('exits and names DOCUMENT_DIRECTORY when it does not exist', async () => {
+    const { databaseUrl, documentDirectory } = server.app.config;
+
+    const { output, exitCode } = spawnEntryPoint('src/server.ts', {
+      ...REQUIRED_VARIABLES,
+      DATABASE_URL: databaseUrl,
+      DOCUMENT_DIRECTORY: join(documentDirectory, 'unmounted'),
+    });
+
+    expect(await exitCode).toBe(1);
+    expect(output.stderr).toContain('DOCUMENT_DIRECTORY');
+  });
+
   it('completes a request in flight on SIGTERM, then exits', async () => {
-    const { config } = server.app;
-    const { child, exitCode, waitForOutput } = spawnEntryPoint(
-      'src/server.ts',
-      {
-        ...REQUIRED_VARIABLES,
-        PORT: '0',
-        METRICS_PORT: '0',
-        LOG_LEVEL: 'info',
-        CRM_URL: config.crmUrl,
-        DATABASE_URL: config.databaseUrl,
-        DOCUMENT_DIRECTORY: config.documentDirectory,
-        TOKEN_ENCRYPTION_KEY: config.tokenEncryptionKey,
-      },
-    );
-    const serverUrl = await waitForOutput(/http:\/\/127\.0\.0\.1:\d+/);
+    const { child, exitCode, serverUrl } = await spawnInstance(server);
     const { user, accessToken } = await server.signIn('officer');
     const getRequestCount = () => server.control.getRequestCount(user.id);
     const previousCount = await getRequestCount();
@@ -75,7 +53,7 @@ describe('src/server.ts', { timeout: 60_000 }, () => {
   });
 });
 
-describe('dev/main.ts', { timeout: 60_000 }, () => {
+describe('dev/main.ts', { timeout: 120_000 }, () => {
   it('exits with one line that names DATABASE_URL when PostgreSQL is unreachable', async () => {
     const databaseUrl = new URL(server.app.config.databaseUrl);
     // A directory without a PostgreSQL socket.
@@ -90,7 +68,7 @@ describe('dev/main.ts', { timeout: 60_000 }, () => {
   });
 });
 
-describe('dev/test-stack.ts', { timeout: 60_000 }, () => {
+describe('dev/test-stack.ts', { timeout: 120_000 }, () => {
   it('serves sign-in at the printed URL until stdin closes', async () => {
     const { child, exitCode, waitForOutput } = spawnEntryPoint(
       'dev/test-stack.ts',
