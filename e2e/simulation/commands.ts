@@ -26,11 +26,11 @@ export interface Command {
 
 export async function discardItem(
   { session, team }: CommandContext,
-  { id, state }: OutboxItem,
+  item: OutboxItem,
 ): Promise<void> {
-  team.writesById.get(id)!.isDiscarded = true;
-  team.counts.addCount('Decisions', `discard ${state}`);
-  await session.outbox.discardItem(id);
+  team.writesById.get(item.id)!.discardedItem = item;
+  team.counts.addCount('Decisions', `discard ${item.state}`);
+  await session.outbox.discardItem(item.id);
 }
 
 /** Re-applies or retries two times in three, and otherwise discards. */
@@ -44,7 +44,9 @@ async function resolveItem(
   if (!serverCase || (selector + index) % 3 === 0) {
     await discardItem(context, item);
   } else if (item.state === 'conflict') {
-    team.writesById.get(item.id)!.seenState = pickState(serverCase);
+    const write = team.writesById.get(item.id)!;
+    write.seenState = pickState(serverCase);
+    write.seenItemIds = [];
     team.counts.addCount('Decisions', 're-apply');
     session.outbox.reapplyItem(item.id, serverCase);
   } else {

@@ -2,23 +2,13 @@ import assert from 'node:assert/strict';
 import type { CaseHistory, WriteHistory } from './history';
 import { listExpectedNotices } from './invariants/notices';
 
-/** A run in which one of these never happened has not exercised the invariants. */
-const REQUIRED_COUNTS = {
-  'Writes, assign': ['acknowledged'],
-  'Writes, note': ['acknowledged'],
-  'Writes, stage': ['acknowledged'],
-  'Writes, status': ['acknowledged'],
-  'Writes, upload': ['acknowledged'],
-  Sends: ['200 replay', '401', '412', '429', '502', 'unanswered'],
-  Decisions: ['retry', 're-apply', 'discard conflict', 'discard pending'],
-  Notices: ['required'],
-  Restarts: ['during a send'],
-};
+/** The names of counts, by group. */
+export type CountNames = Record<string, string[]>;
 
 export interface Counts {
   addCount(group: string, name: string): void;
   formatCounts(): string;
-  assertCoverage(): void;
+  assertCoverage(requiredCounts: CountNames): void;
 }
 
 export function createCounts(): Counts {
@@ -33,8 +23,8 @@ export function createCounts(): Counts {
         .map(([group, counts]) => formatGroup(group, counts))
         .sort()
         .join('\n'),
-    assertCoverage() {
-      for (const [group, names] of Object.entries(REQUIRED_COUNTS)) {
+    assertCoverage(requiredCounts) {
+      for (const [group, names] of Object.entries(requiredCounts)) {
         for (const name of names) {
           assert(
             groups[group]?.[name],
@@ -54,11 +44,11 @@ function formatGroup(group: string, counts: Record<string, number>): string {
   return `${group.padEnd(15)}${String(total).padStart(6)}  ${parts.join(', ')}`;
 }
 
-function getOutcome({ item, isDiscarded }: WriteHistory): string {
+function getOutcome({ item, discardedItem }: WriteHistory): string {
   if (item) {
     return item.state === 'pending' ? 'blocked' : item.state;
   }
-  return isDiscarded ? 'discarded' : 'acknowledged';
+  return discardedItem ? 'discarded' : 'acknowledged';
 }
 
 export function countOutcomes(

@@ -17,16 +17,19 @@ export type SavedWrite = Write & {
   caseId: string;
   /** The case on screen when the form opened, or at the last Re-apply. */
   seenState: ObservedState;
-  /** The user's unsent writes on the case when the form opened. */
+  /** The user's unsent writes that were on screen with `seenState`. */
   seenItemIds: string[];
   /** The length of the case's timeline in the CRM just before Save. */
   entryCountAtSave: number;
-  isDiscarded: boolean;
+  /** The item as it was when its user discarded it. */
+  discardedItem?: OutboxItem;
 };
 
 export type WriteHistory = SavedWrite & {
   /** Present if the write is still in its user's outbox. */
   item: OutboxItem | undefined;
+  /** True for an upload whose unsent file is on the phone. */
+  hasUnsentFile: boolean;
   /** One element for each send; undefined if the server did not answer it. */
   statusCodes: (number | undefined)[];
 };
@@ -62,6 +65,9 @@ function getWriteHistory(write: SavedWrite, { users }: Team): WriteHistory {
   return {
     ...write,
     item: listOutboxItems(phone).find(({ id }) => id === write.id),
+    hasUnsentFile:
+      write.kind === 'upload' &&
+      phone.files.listStoredPaths().includes(write.localFilePath),
     statusCodes: phone.network
       .getRequests()
       .filter(({ headers }) => headers['idempotency-key'] === write.id)

@@ -1,87 +1,68 @@
-// Usage: npm run simulate -- [--writes 10000] [--seed 1]
-// The seed fixes the commands and faults. Requests run concurrently over real
-// sockets, so their interleaving, and with it the counts, vary between runs.
+// Usage: npm run simulate -- [--writes 10000] [--seed 1] [--suite <name>] [--scenario <number>]
 import { setMaxListeners } from 'node:events';
-import { parseArgs } from 'node:util';
 import fc from 'fast-check';
 import { createControlClient } from '../../server/dev/control/client';
 import { startTestStack } from '../support/testStack';
 import { createCounts } from './counts';
+import { parseOptions, type Options } from './options';
 import { runScenario } from './runScenario';
 import { WRITES_PER_SCENARIO } from './scenario';
-import { SUITES, type Suite } from './suites';
+import type { Suite } from './suites';
 import type { Environment } from './team';
 
-interface Options {
-  writeCount: number;
-  seed: number;
-}
-
-function parsePositiveInteger(optionName: string, text: string): number {
-  if (!/^[1-9]\d{0,8}$/.test(text)) {
-    throw new RangeError(
-      `--${optionName} is "${text}", expected an integer from 1 to 999999999`,
-    );
-  }
-  return Number(text);
-}
-
-function parseOptions(): Options {
-  const { values } = parseArgs({
-    options: {
-      writes: { type: 'string', default: '10000' },
-      seed: { type: 'string', default: '1' },
-    },
-  });
-  return {
-    writeCount: parsePositiveInteger('writes', values.writes),
-    seed: parsePositiveInteger('seed', values.seed),
-  };
-}
-
 async function runSuite(
-  { name, writePercentage, scenarios, invariants }: Suite,
-  environment: Environment,
-  { writeCount, seed }: Options,
+  { name, writePercentage, scenarios, invariants, requiredCounts }: Suite,
+  stack: Omit<Environment, 'counts'>,
+  { writeCount, seed, scenarioNumber }: Options,
 ): Promise<void> {
-  const scenarioCount = Math.ceil(
-    (writeCount * writePercentage) / 100 / WRITES_PER_SCENARIO,
-  );
+  const counts = createCounts();
+  const scenarioCount = scenarioNumber
+    ? 1
+    : Math.ceil((writeCount * writePercentage) / 100 / WRITES_PER_SCENARIO);
   console.log(
-    `${name}: ${scenarioCount} × ${WRITES_PER_SCENARIO} writes, seed ${seed}`,
+    `Suite ${name}: ${scenarioCount} × ${WRITES_PER_SCENARIO} writes, seed ${seed}`,
   );
+
   const result = await fc.check(
     fc.asyncProperty(scenarios, scenario =>
-      runScenario(environment, scenario, invariants),
+      runScenario({ ...stack, counts }, scenario, invariants),
     ),
-    // Shrinking needs a failure to repeat, which an interleaving does not.
-    { seed, numRuns: scenarioCount, endOnFailure: true, unbiased: true },
+    {
+      seed,
+      path: String((scenarioNumber ?? 1) - 1),
+      numRuns: scenarioCount,
+      unbiased: true,
+      // Shrinking needs a failure to repeat every time, which one that depends on timing does not.
+      endOnFailure: true,
+    },
   );
   if (result.failed) {
+    const failedNumber = Number(result.counterexamplePath) + 1;
     throw new Error(
-      `Scenario ${result.numRuns} of "${name}" failed with --seed ${seed}`,
+      `Scenario ${failedNumber} of suite ${name} failed with seed ${seed}. Replay it with:\n` +
+        `  npm run simulate -- --seed ${seed} --suite ${name} --scenario ${failedNumber}`,
       { cause: result.errorInstance },
     );
+  }
+
+  console.log(`${counts.formatCounts()}\n`);
+  if (!scenarioNumber) {
+    counts.assertCoverage(requiredCounts);
   }
 }
 
 async function runSimulation(options: Options): Promise<void> {
-  const stack = await startTestStack({ SEED_CASE_COUNT: '0' });
-  const counts = createCounts();
-  const crm = createControlClient(stack.crmUrl);
+  const { serverUrl, crmUrl, stop } = await startTestStack({
+    SEED_CASE_COUNT: '0',
+  });
+  const crm = createControlClient(crmUrl);
   try {
-    for (const suite of SUITES) {
-      await runSuite(
-        suite,
-        { serverUrl: stack.serverUrl, crm, counts },
-        options,
-      );
+    for (const suite of options.suites) {
+      await runSuite(suite, { serverUrl, crm }, options);
     }
   } finally {
-    await stack.stop();
+    await stop();
   }
-  console.log(`\n${counts.formatCounts()}\n`);
-  counts.assertCoverage();
   console.log(`All invariants held (${Math.round(process.uptime())} s).`);
 }
 

@@ -3,7 +3,7 @@ import { countOutcomes } from './counts';
 import { drainPhone } from './drain';
 import { FAULTS } from './faults';
 import { readHistory } from './history';
-import type { Invariant } from './invariants';
+import { assertInvariants, type Invariant } from './invariants';
 import type { Scenario, Step } from './scenario';
 import {
   createTeam,
@@ -41,11 +41,7 @@ export async function runScenario(
     await Promise.all(team.users.map(user => drainPhone(user, team)));
 
     const history = await readHistory(team);
-    for (const assertInvariant of invariants) {
-      history.cases.forEach(caseHistory =>
-        assertInvariant(caseHistory, history),
-      );
-    }
+    assertInvariants(invariants, history);
     assert.deepEqual(history.reportedErrors, []);
     history.cases.forEach(caseHistory =>
       countOutcomes(team.counts, caseHistory),

@@ -1,6 +1,7 @@
 import fc, { type Arbitrary } from 'fast-check';
 import type { Role } from '../../src/types/api';
 import { USER_COMMANDS } from './commands';
+import type { CountNames } from './counts';
 import { FAULTS } from './faults';
 import { INVARIANTS, type Invariant } from './invariants';
 import { assertNoConflict } from './invariants/conflicts';
@@ -12,11 +13,24 @@ export interface Suite {
   writePercentage: number;
   scenarios: Arbitrary<Scenario>;
   invariants: Invariant[];
+  /**
+   * Guards against a run that passes because it exercised nothing. Counts vary
+   * with timing, so only frequent events are listed.
+   */
+  requiredCounts: CountNames;
 }
+
+const ACKNOWLEDGED_WRITES: CountNames = {
+  'Writes, assign': ['acknowledged'],
+  'Writes, note': ['acknowledged'],
+  'Writes, stage': ['acknowledged'],
+  'Writes, status': ['acknowledged'],
+  'Writes, upload': ['acknowledged'],
+};
 
 export const SUITES: Suite[] = [
   {
-    name: 'One user without faults',
+    name: 'single-user',
     writePercentage: 20,
     scenarios: createScenarioArbitrary({
       // A coordinator can make all five kinds of write. The officer only receives assignments.
@@ -25,9 +39,10 @@ export const SUITES: Suite[] = [
       commands: USER_COMMANDS,
     }),
     invariants: [...INVARIANTS, assertNoConflict],
+    requiredCounts: ACKNOWLEDGED_WRITES,
   },
   {
-    name: 'Three users with faults',
+    name: 'multi-user',
     writePercentage: 80,
     scenarios: createScenarioArbitrary({
       roles: fc
@@ -37,5 +52,9 @@ export const SUITES: Suite[] = [
       commands: [...USER_COMMANDS, ...FAULTS],
     }),
     invariants: INVARIANTS,
+    requiredCounts: {
+      ...ACKNOWLEDGED_WRITES,
+      Sends: ['200 replay', '401', '412', 'unanswered'],
+    },
   },
 ];

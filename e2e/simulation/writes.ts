@@ -138,6 +138,5 @@ export async function saveWrite(
     seenState: pickState(target),
     seenItemIds: target.unsentItems?.map(item => item.id) ?? [],
     entryCountAtSave: timeline.length,
-    isDiscarded: false,
   });
 }

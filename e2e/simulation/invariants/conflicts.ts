@@ -6,61 +6,42 @@ import {
   isEntryOf,
   pickState,
   replayTimeline,
-  type Transition,
 } from './timeline';
 
 /**
- * Lists the values of `field` that the user accepted for `write`: the one on
- * screen, and those that follow from later decisions about the user's own earlier
- * writes. Discarding one restores the value it was made over, and resending one sets its value.
+ * Lists the values of `field` that the user saw for `write`: the one on screen,
+ * and, if that came from a write which the user then discarded, the one before it.
  */
-function listAcceptedValues(
+function listSeenValues(
   write: WriteHistory,
   field: keyof ObservedState,
   writes: WriteHistory[],
-  earlierTransitions: Transition[],
 ): (string | null)[] {
-  const values = [write.seenState[field]];
-  const ownWrites = writes
-    .slice(0, writes.indexOf(write))
-    .filter(({ userId }) => userId === write.userId)
-    .filter(({ kind }) => FIELD_BY_KIND[kind] === field);
-
-  for (const ownWrite of ownWrites.toReversed()) {
-    const transition = earlierTransitions.find(({ entry }) =>
-      isEntryOf(entry, ownWrite),
-    );
-    if (transition) {
-      return write.seenItemIds.includes(ownWrite.id)
-        ? [...values, transition.after[field]]
-        : values;
-    }
-    values.push(ownWrite.seenState[field]);
-  }
-  return values;
+  const restoredValues = writes
+    .filter(({ id }) => write.seenItemIds.includes(id))
+    .filter(
+      ({ kind, discardedItem }) =>
+        discardedItem && FIELD_BY_KIND[kind] === field,
+    )
+    .flatMap(discardedWrite => listSeenValues(discardedWrite, field, writes));
+  return [write.seenState[field], ...restoredValues];
 }
 
 export function assertAppliedOverSeenState(history: CaseHistory): void {
   const { writes } = history;
-  const transitions = replayTimeline(history);
-  transitions.forEach(({ entry, before }, index) => {
+  for (const { entry, before } of replayTimeline(history)) {
     const write = writes.find(candidate => isEntryOf(entry, candidate));
     if (!write || !FIELD_BY_KIND[write.kind]) {
-      return;
+      continue;
     }
     for (const field of Object.values(FIELD_BY_KIND)) {
-      const acceptedValues = listAcceptedValues(
-        write,
-        field,
-        writes,
-        transitions.slice(0, index),
-      );
+      const seenValues = listSeenValues(write, field, writes);
       assert(
-        acceptedValues.includes(before[field]),
-        `${describeWrite(write)} was applied over ${field} ${before[field]}, expected ${acceptedValues.join(' or ')}`,
+        seenValues.includes(before[field]),
+        `${describeWrite(write)} was applied over ${field} ${before[field]}, expected ${seenValues.join(' or ')}`,
       );
     }
-  });
+  }
 }
 
 /** The case changed only through its timeline entries, which the other invariants rely on. */

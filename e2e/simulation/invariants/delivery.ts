@@ -45,6 +45,25 @@ export function assertNoLostWrite({ writes, finalCase }: CaseHistory): void {
   }
 }
 
+export function assertNoLostFile({ writes }: CaseHistory): void {
+  for (const write of writes.filter(({ item }) => item?.kind === 'upload')) {
+    assert(write.hasUnsentFile, `${describeWrite(write)} has lost its file`);
+  }
+}
+
+/** A user who believes that a committed write was not sent enters it a second time. */
+export function assertNoSilentCommit({ writes, finalCase }: CaseHistory): void {
+  for (const write of writes) {
+    const item = write.item ?? write.discardedItem;
+    if (item && finalCase.timeline.some(entry => isEntryOf(entry, write))) {
+      assert(
+        item.mayBeSaved || item.state === 'sending',
+        `${describeWrite(write)} is in the CRM, but its ${item.state} item has mayBeSaved false`,
+      );
+    }
+  }
+}
+
 export function assertEntriesMatchWrites({
   writes,
   finalCase,
@@ -73,7 +92,8 @@ export function assertSendOrder({ writes, finalCase }: CaseHistory): void {
     const overtakenWrite = writes
       .slice(0, index)
       .filter(
-        ({ userId, isDiscarded }) => userId === write.userId && !isDiscarded,
+        ({ userId, discardedItem }) =>
+          userId === write.userId && !discardedItem,
       )
       .find(earlier => getCommitIndex(earlier) > getCommitIndex(write));
     assert(

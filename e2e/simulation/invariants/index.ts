@@ -1,3 +1,6 @@
+import { writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import type { CaseHistory, History } from '../history';
 import {
   assertAppliedOverSeenState,
@@ -6,7 +9,9 @@ import {
 import {
   assertAtMostOnce,
   assertEntriesMatchWrites,
+  assertNoLostFile,
   assertNoLostWrite,
+  assertNoSilentCommit,
   assertSendOrder,
 } from './delivery';
 import { assertNoticesExistOnce } from './notices';
@@ -18,6 +23,8 @@ export type Invariant = (caseHistory: CaseHistory, history: History) => void;
 export const INVARIANTS: Invariant[] = [
   assertAtMostOnce,
   assertNoLostWrite,
+  assertNoLostFile,
+  assertNoSilentCommit,
   assertEntriesMatchWrites,
   assertSendOrder,
   assertCompleteTimeline,
@@ -26,3 +33,27 @@ export const INVARIANTS: Invariant[] = [
   assertDiscardsPersist,
   assertNoticesExistOnce,
 ];
+
+/** Throws for the first violation, after saving the case's history to a temporary file. */
+export function assertInvariants(
+  invariants: Invariant[],
+  history: History,
+): void {
+  for (const assertInvariant of invariants) {
+    for (const caseHistory of history.cases) {
+      try {
+        assertInvariant(caseHistory, history);
+      } catch (cause) {
+        const historyPath = path.join(
+          tmpdir(),
+          `placard-history-${caseHistory.finalCase.id}.json`,
+        );
+        writeFileSync(historyPath, JSON.stringify(caseHistory, null, 2));
+        throw new Error(
+          `${assertInvariant.name} failed for the case in ${historyPath}`,
+          { cause },
+        );
+      }
+    }
+  }
+}

@@ -35,7 +35,7 @@ export function assertNoStalledItem({ writes }: CaseHistory): void {
 }
 
 export function assertDiscardsPersist({ writes }: CaseHistory): void {
-  for (const write of writes.filter(({ isDiscarded }) => isDiscarded)) {
+  for (const write of writes.filter(({ discardedItem }) => discardedItem)) {
     assert(!write.item, `${describeWrite(write)} returned after its discard`);
   }
 }

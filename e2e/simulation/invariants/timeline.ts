@@ -7,7 +7,7 @@ export const FIELD_BY_KIND: Partial<Record<WriteKind, keyof ObservedState>> = {
   assign: 'ownerName',
 };
 
-export interface Transition {
+interface Transition {
   entry: TimelineEntry;
   before: ObservedState;
   after: ObservedState;
@@ -53,7 +53,7 @@ export function isEntryOf(entry: TimelineEntry, write: WriteHistory): boolean {
 
 /** True if the app removed the write from the outbox, which tells its user that it was sent. */
 export function isAcknowledged(write: WriteHistory): boolean {
-  return !write.item && !write.isDiscarded;
+  return !write.item && !write.discardedItem;
 }
 
 export function describeWrite(write: WriteHistory): string {
