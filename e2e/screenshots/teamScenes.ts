@@ -1,0 +1,69 @@
+import type { ControlClient } from '../../server/dev/control/client';
+import type { BrowserPhone } from '../support/browser/browserPhone';
+import type { PreviewTools } from '../support/browser/runWithPreview';
+
+const LONG_PRESS_DURATION_MS = 1000;
+
+const CASES = [
+  ['Lantern Yard Hostel new licence', 'Hostel', '3 Lantern Yard, Old Town'],
+  ['Old Town Walks guide permit', 'Tour guide', '18 Market Square, Old Town'],
+  ['Cliff Path Lodge renewal', 'Holiday home', 'Cliff Path, North Head'],
+] as const;
+
+/** Creates a team with three unassigned cases, which a scene can change. */
+export async function createSmallTeam(crm: ControlClient) {
+  const manager = await crm.createUser({
+    role: 'manager',
+    displayName: 'Grace Okafor',
+  });
+  const { teamId } = manager;
+  const officer = await crm.createUser({
+    role: 'officer',
+    teamId,
+    displayName: 'Priya Nair',
+  });
+  const cases = await Promise.all(
+    CASES.map(([title, licenceType, premisesAddress], index) =>
+      crm.createCase({
+        teamId,
+        reference: `TL-2027-0031${index}`,
+        title,
+        licenceType,
+        premisesAddress,
+      }),
+    ),
+  );
+  return { manager, officer, cases };
+}
+
+export async function openTab(
+  openPhone: PreviewTools['openPhone'],
+  login: string,
+  title: string | RegExp,
+): Promise<BrowserPhone> {
+  const phone = await openPhone({ login });
+  await phone.press(title);
+  return phone;
+}
+
+export async function longPressFirstCase({
+  page,
+}: BrowserPhone): Promise<void> {
+  await page.getByRole('button', { name: 'Select' }).waitFor();
+  await page
+    .getByRole('button', { name: /TL-/ })
+    .first()
+    .click({ delay: LONG_PRESS_DURATION_MS });
+  await page.getByRole('radio').first().waitFor();
+}
+
+/** Holds the requests that match `urlPattern`. The returned function makes them fail. */
+export async function holdRequests(
+  { page }: BrowserPhone,
+  urlPattern: string | RegExp,
+): Promise<() => void> {
+  let failRequests = (): void => {};
+  const failure = new Promise<void>(resolve => (failRequests = resolve));
+  await page.route(urlPattern, route => failure.then(() => route.abort()));
+  return failRequests;
+}
