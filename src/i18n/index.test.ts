@@ -5,14 +5,23 @@ afterEach(() => jest.restoreAllMocks());
 describe('translations', () => {
   it.each([
     "<b>B&B</b> O'Neil / 2",
-    '{{last}}',
-    '{{others}}',
+    '{{lastItem}}',
+    '{{leadingItems}}',
     '$t(common.cancel)',
     '$& $1 $$',
-  ])('inserts %s unchanged', others => {
-    expect(createI18n().t('auth.signOut.list', { others, last: 'end' })).toBe(
-      `${others} and end`,
-    );
+  ])('inserts %s unchanged', leadingItems => {
+    expect(
+      createI18n().t('common.list', { leadingItems, lastItem: 'end' }),
+    ).toBe(`${leadingItems} and end`);
+  });
+
+  it('isolates the direction of a right-to-left value', () => {
+    expect(
+      createI18n().t('common.list', {
+        leadingItems: 'عمر',
+        lastItem: '2 others',
+      }),
+    ).toBe('\u2068عمر\u2069 and 2 others');
   });
 
   it.each([

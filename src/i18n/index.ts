@@ -1,4 +1,5 @@
 import { createInstance, type i18n } from 'i18next';
+import { isolateDirection } from '../utils/textDirection';
 import { auth } from './en/auth';
 import { caseDetail } from './en/caseDetail';
 import { caseList } from './en/caseList';
@@ -41,8 +42,8 @@ export function createI18n(): i18n {
     lng: 'en',
     resources: { en },
     initAsync: false,
-    // Values are users' text: never escaped, interpolated again or nested.
-    interpolation: { escapeValue: false, skipOnVariables: true },
+    // Values are users' text: never HTML-escaped, interpolated again or nested.
+    interpolation: { escape: isolateDirection, skipOnVariables: true },
   });
   instance.init();
   return instance;

@@ -4,7 +4,5 @@ import type { TFunction } from 'i18next';
 export function formatList(items: string[], t: TFunction): string {
   const leadingItems = items.slice(0, -1).join(', ');
   const lastItem = items.at(-1) ?? '';
-  return leadingItems
-    ? t('caseDetail.form.list', { leadingItems, lastItem })
-    : lastItem;
+  return leadingItems ? t('common.list', { leadingItems, lastItem }) : lastItem;
 }

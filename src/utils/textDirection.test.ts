@@ -1,4 +1,4 @@
-import { getTextDirectionStyle } from './textDirection';
+import { getTextDirectionStyle, joinCaption } from './textDirection';
 
 describe('getTextDirectionStyle', () => {
   it.each([
@@ -10,5 +10,14 @@ describe('getTextDirectionStyle', () => {
     ['', 'left'],
   ])('aligns "%s" %s', (text, expected) => {
     expect(getTextDirectionStyle(text).textAlign).toBe(expected);
+  });
+});
+
+describe('joinCaption', () => {
+  it.each([
+    ['Omar Haddad', 'Omar Haddad · 6 Jan'],
+    ['عمر حداد', '\u2068عمر حداد\u2069 · 6 Jan'],
+  ])('keeps the date after "%s"', (name, expected) => {
+    expect(joinCaption(name, '6 Jan')).toBe(expected);
   });
 });

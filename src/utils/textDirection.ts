@@ -9,6 +9,22 @@ const LTR_LETTERS =
 const STARTS_WITH_RTL_LETTER = new RegExp(
   `^[^${LTR_LETTERS}]*?[${RTL_LETTERS}]`,
 );
+const RTL_LETTER = new RegExp(`[${RTL_LETTERS}]`);
+
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+/** Prevents right-to-left letters in `text` from reordering the words and digits around it. */
+export function isolateDirection(text: string): string {
+  return RTL_LETTER.test(text)
+    ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
+    : text;
+}
+
+/** "Omar Haddad · 6 Jan, 14:02", in that order whatever the script of each part. */
+export function joinCaption(...parts: string[]): string {
+  return parts.map(isolateDirection).join(' · ');
+}
 
 /** Aligns `text` by the script of its first letter, whatever the interface's direction. */
 export function getTextDirectionStyle(text: string): TextStyle {

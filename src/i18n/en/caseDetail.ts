@@ -43,6 +43,7 @@ export const caseDetail = {
     directionsError: 'Couldn’t open a maps app.',
   },
   unsent: {
+    waiting: '{{total, number}} waiting to send',
     conflict: 'Your change wasn’t applied',
     conflictHint: 'See what changed, then decide',
     failed_one: '{{count, number}} change couldn’t be sent',
@@ -84,9 +85,9 @@ export const caseDetail = {
     tooLong_other: '{{count, number}} characters too long. Shorten it to save.',
     saveError:
       'Couldn’t save on this phone. Free up some storage, then try again.',
+    saved: 'Change saved',
     closesCase: 'This closes the case. It cannot be changed afterwards.',
     copied: 'Copied',
-    list: '{{leadingItems}} and {{lastItem}}',
   },
   stage: {
     subtitle: '{{reference}} · now at {{stage}}',

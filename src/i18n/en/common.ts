@@ -7,6 +7,7 @@ export const common = {
   close: 'Close',
   discard: 'Discard',
   done: 'Done',
+  list: '{{leadingItems}} and {{lastItem}}',
   loading: 'Loading',
   openSettings: 'Open settings',
   retry: 'Retry',

@@ -23,6 +23,7 @@ import { useCase } from '../../hooks/useCase';
 import { useStageRule } from '../../hooks/useStageRules';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout, spacing } from '../../theme';
+import { joinCaption } from '../../utils/textDirection';
 import { isBlank } from '../../utils/textSchema';
 
 export const AddNoteScreen = ({
@@ -77,7 +78,7 @@ export const AddNoteScreen = ({
       <View style={styles.body}>
         {caseView && (
           <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {caseView.reference} · {caseView.title}
+            {joinCaption(caseView.reference, caseView.title)}
           </Text>
         )}
         {!isAllowed && (

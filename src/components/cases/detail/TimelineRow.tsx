@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
 import { useProfile } from '../../../hooks/storeHooks';
 import { radius, spacing } from '../../../theme';
+import { joinCaption } from '../../../utils/textDirection';
 import type { TimelineGroup } from '../../../utils/timelineGroups';
 import { Card, Icon, IconTile, Text, Touchable, UserText } from '../../ui';
 import { getEntryAppearance } from './entryAppearance';
@@ -39,7 +40,7 @@ export const TimelineRow = memo(
               </Text>
             ) : null}
             <Text variant="caption" color="textMuted">
-              {actor} · {formatEntryTime(entry, now, t)}
+              {joinCaption(actor, formatEntryTime(entry, now, t))}
               {unsentItem && ' · '}
               {unsentItem && (
                 <Text

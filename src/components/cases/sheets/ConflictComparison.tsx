@@ -11,6 +11,7 @@ import {
   type StateChangeItem,
 } from '../../../utils/conflicts';
 import { formatDateTime } from '../../../utils/formatDate';
+import { joinCaption } from '../../../utils/textDirection';
 import { ListCard, ListRow, UserText } from '../../ui';
 import { CopyButton } from '../detail/CopyButton';
 import { ConflictRow } from './ConflictRow';
@@ -32,7 +33,7 @@ export const ConflictComparison = ({
   const comment = item.kind === 'assign' ? undefined : item.payload.comment;
 
   const formatCaption = (author: string, timestamp: string): string =>
-    `${author} · ${formatDateTime(timestamp, now, t)}`;
+    joinCaption(author, formatDateTime(timestamp, now, t));
 
   const formatEntryCaption = (entry: TimelineEntry): string =>
     formatCaption(

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isDecision } from '../../../utils/decisions';
+import { joinCaption } from '../../../utils/textDirection';
 import type { CaseSheetProps } from './stateChange';
 import { StateChangeSheet } from './StateChangeSheet';
 import { listStatusOptions } from './statusOptions';
@@ -16,7 +17,7 @@ export const RecordDecisionSheet = ({
     <StateChangeSheet
       {...sheetProps}
       title={t('caseDetail.actions.decision')}
-      subtitle={`${reference} · ${title}`}
+      subtitle={joinCaption(reference, title)}
       commentLabel={t('caseDetail.decision.reason')}
       prompt={t('caseDetail.decision.choose')}
       options={listStatusOptions(rule, status, t).filter(option =>
