@@ -1,5 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../context/RuntimeContext';
@@ -7,8 +7,7 @@ import { Button, MessageScreen } from './ui';
 
 const CrashFallback = ({ resetErrorBoundary }: FallbackProps): ReactElement => {
   const { t } = useTranslation();
-  // Undefined for the screens that are shown outside the navigator.
-  const navigation = use(NavigationContext);
+  const navigation = useNavigation();
 
   return (
     <MessageScreen
@@ -18,7 +17,7 @@ const CrashFallback = ({ resetErrorBoundary }: FallbackProps): ReactElement => {
       message={t('common.crash.message')}
     >
       <Button label={t('common.tryAgain')} onPress={resetErrorBoundary} />
-      {navigation?.canGoBack() && (
+      {navigation.canGoBack() && (
         <Button
           variant="soft"
           label={t('common.crash.goBack')}

@@ -1,9 +1,4 @@
-import {
-  createContext,
-  useContext,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from '../theme';
 
@@ -39,5 +34,5 @@ export const ThemeProvider = ({
 };
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }

@@ -10,9 +10,15 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 /** At normal text size, a phone fits three stacked tiles or two inline tiles a row. */
 const BASE_WIDTHS = { stacked: 88, inline: 136 };
+
+const LABEL_VARIANTS = {
+  stacked: { regular: 'caption', compact: 'footnote' },
+  inline: { regular: 'subhead', compact: 'caption' },
+} as const;
 
 interface ActionTileProps {
   icon: IconName;
@@ -30,6 +36,7 @@ export const ActionTile = ({
   isDisabled,
 }: ActionTileProps): ReactElement => {
   const { fontScale } = useWindowDimensions();
+  const density = useIsCompactLayout() ? 'compact' : 'regular';
   const color = isDisabled ? 'textMuted' : 'primary';
 
   return (
@@ -45,7 +52,7 @@ export const ActionTile = ({
       <Card style={[styles.card, styles[variant]]}>
         <Icon name={icon} size={22} color={color} />
         <Text
-          variant={variant === 'stacked' ? 'caption' : 'subhead'}
+          variant={LABEL_VARIANTS[variant][density]}
           weight="semibold"
           color={color}
           isCentered={variant === 'stacked'}

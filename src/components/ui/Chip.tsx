@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    flexShrink: 1,
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,

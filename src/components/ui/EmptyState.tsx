@@ -6,16 +6,21 @@ import { IconMessage, type IconMessageProps } from './IconMessage';
 
 interface EmptyStateProps extends IconMessageProps {
   action?: ButtonAction;
+  secondaryAction?: ButtonAction;
 }
 
 /** Centres itself in the free space of a `ScrollBody` or a list. */
 export const EmptyState = ({
   action,
+  secondaryAction,
   ...messageProps
 }: EmptyStateProps): ReactElement => (
   <View style={styles.container}>
     <IconMessage iconSize={88} {...messageProps} />
     {action && <Button variant="soft" style={styles.action} {...action} />}
+    {secondaryAction && (
+      <Button variant="link" size="small" {...secondaryAction} />
+    )}
   </View>
 );
 
@@ -27,9 +32,9 @@ const styles = StyleSheet.create({
     maxWidth: 320,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xl,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  action: { minWidth: 180, maxWidth: '100%' },
+  action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.lg },
 });

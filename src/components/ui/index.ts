@@ -39,3 +39,4 @@ export { TextField } from './TextField';
 export { Toast } from './Toast';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
+export { useIsCompactLayout } from './useIsCompactLayout';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinCaption } from '../../../utils/textDirection';
 import { isBlank } from '../../../utils/textSchema';
 import {
   BottomSheet,
@@ -10,6 +11,7 @@ import {
   ListCard,
   OptionRow,
   TextField,
+  useAnnouncement,
 } from '../../ui';
 import {
   useStateChangeForm,
@@ -42,6 +44,8 @@ export const StateChangeSheet = ({
   const form = useStateChangeForm(formOptions);
   const { target, options, onClose } = formOptions;
   const { selectedOption, confirmation, comment } = form;
+  // The screen reader's focus stays on the button that now confirms.
+  useAnnouncement(confirmation?.title);
 
   const sheetProps = {
     isVisible,
@@ -88,7 +92,7 @@ export const StateChangeSheet = ({
           icon={selectedOption.icon}
           tone={selectedOption.tone}
           title={confirmation.title}
-          message={`${target.reference} · ${target.title}`}
+          message={joinCaption(target.reference, target.title)}
         />
         {closureWarning}
       </BottomSheet>

@@ -6,7 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BottomSheet, Button, SheetProvider, Text, useRunAfterSheet } from '..';
 import { createI18n } from '../../../i18n';
@@ -109,6 +109,16 @@ describe('BottomSheet', () => {
     pressAndroidBack();
 
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('announces the question about unsaved text', () => {
+    renderSheets({ hasUnsavedText: true });
+
+    pressAndroidBack();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Discard what you typed?',
+    );
   });
 
   it('returns to unsaved text on Keep editing', () => {

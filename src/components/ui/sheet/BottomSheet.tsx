@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
 import { IconMessage } from '../IconMessage';
+import { useAnnouncement } from '../useAnnouncement';
 import { SheetBody, type SheetBodyProps } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
 import { SheetModal } from './SheetModal';
@@ -31,6 +32,7 @@ export const BottomSheet = ({
 }: BottomSheetProps): ReactElement => {
   const { t } = useTranslation();
   const [isPrompting, setIsPrompting] = useState(false);
+  useAnnouncement(isPrompting ? t('common.discardPrompt.title') : undefined);
 
   if (isPrompting && !isVisible) {
     setIsPrompting(false);

@@ -1,7 +1,7 @@
 import {
   createContext,
+  use,
   useCallback,
-  useContext,
   useEffect,
   useId,
   useMemo,
@@ -71,7 +71,7 @@ export const SheetProvider = ({
 };
 
 function useSheetQueue(): SheetQueue {
-  const queue = useContext(SheetQueueContext);
+  const queue = use(SheetQueueContext);
   if (!queue) {
     throw new Error('useSheetQueue requires a SheetProvider ancestor');
   }
