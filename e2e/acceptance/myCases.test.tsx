@@ -1,5 +1,3 @@
-import { fireEvent, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import {
   createCase,
   createPhone,
@@ -7,48 +5,8 @@ import {
   renderApp,
   signInAs,
 } from '../support';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-const SYNCED = /saved for offline ·|Up to date/;
-
-const getDate = dayOffset => new Date(Date.now() + dayOffset * DAY_MS);
-const getDueAt = dayOffset => getDate(dayOffset).toISOString();
-
-/** Signs in as a new officer who owns one case for each of `caseFields`. */
-async function openMyCases(...caseFields) {
-  const user = await createUser('officer');
-  const cases = await Promise.all(
-    caseFields.map(fields => createCase(user, fields)),
-  );
-  const { app, phone } = await signInAs(user);
-  await app.findByText(SYNCED);
-  return { app, phone, user, cases };
-}
-
-function expectTitles(app, expected) {
-  const listTitles = () =>
-    app
-      .queryAllByLabelText(/, stage /)
-      .map(card => card.props.accessibilityLabel.split(',')[0]);
-  return waitFor(() => expect(listTitles()).toEqual(expected));
-}
-
-async function applyFilter(app, filterName, optionName) {
-  await app.press(filterName);
-  await app.press(optionName);
-  await app.press('Done');
-}
-
-function queueNote(phone, target) {
-  return phone.runtime.session.getUserSession().outbox.enqueueWrites([
-    {
-      id: randomUUID(),
-      target,
-      kind: 'note',
-      payload: { text: 'Exits are clear.' },
-    },
-  ]);
-}
+import { expectTitles, getDueAt, openMyCases } from '../support/jest/myCases';
+import { enqueueNote } from '../support/phone/runtimeAccess';
 
 describe('the list', () => {
   it('groups cases by due date', async () => {
@@ -177,7 +135,7 @@ describe('offline', () => {
     const { app, phone, cases } = await openMyCases({ title: 'Hostel' });
     phone.setAirplaneMode(true);
 
-    await queueNote(phone, cases[0]);
+    await enqueueNote(phone, cases[0].id);
 
     expect(await app.findByText('1 change waiting to send')).toBeOnTheScreen();
     expect(
@@ -193,128 +151,9 @@ describe('offline', () => {
     phone.setAirplaneMode(true);
     const previousProps = app.getByText('Campsite').props;
 
-    await queueNote(phone, cases[0]);
+    await enqueueNote(phone, cases[0].id);
 
     await app.findByLabelText(/^Hostel, .*waiting to send$/);
     expect(app.getByText('Campsite').props).toBe(previousProps);
-  });
-});
-
-describe('filters', () => {
-  it('filters by stage', async () => {
-    const { app } = await openMyCases(
-      { title: 'Hostel', stage: 'Review' },
-      { title: 'Campsite' },
-    );
-
-    await applyFilter(app, 'Stage', 'Review');
-
-    await expectTitles(app, ['Hostel']);
-  });
-
-  it('filters by status', async () => {
-    const { app } = await openMyCases(
-      { title: 'Hostel', status: 'OnHold' },
-      { title: 'Campsite' },
-    );
-
-    await applyFilter(app, 'Status', 'On hold');
-
-    await expectTitles(app, ['Hostel']);
-  });
-
-  it('filters overdue cases', async () => {
-    const { app } = await openMyCases(
-      { title: 'Hostel', dueAt: getDueAt(-2) },
-      { title: 'Campsite', dueAt: getDueAt(2) },
-    );
-
-    await applyFilter(app, 'Due', 'Overdue');
-
-    await expectTitles(app, ['Hostel']);
-  });
-
-  it('filters by a range from the date picker', async () => {
-    const { app } = await openMyCases(
-      { title: 'Early', dueAt: getDueAt(2) },
-      { title: 'Within', dueAt: getDueAt(10) },
-      { title: 'Late', dueAt: getDueAt(20) },
-    );
-    await app.press('Due');
-
-    await app.press('From');
-    fireEvent(await app.findByTestId('date-picker'), 'select', getDate(8));
-    await app.press('To');
-    fireEvent(await app.findByTestId('date-picker'), 'select', getDate(12));
-    await app.press('Done');
-
-    await expectTitles(app, ['Within']);
-  });
-
-  it('keeps the previous due filter when the date picker is cancelled', async () => {
-    const { app } = await openMyCases({});
-    await app.press('Due');
-    await app.press('Overdue');
-
-    await app.press('From');
-    fireEvent(await app.findByTestId('date-picker'), 'dismiss');
-
-    expect(await app.findControl('Overdue')).toBeChecked();
-  });
-
-  it('sorts by last update', async () => {
-    const { app } = await openMyCases({ dueAt: getDueAt(-2) }, { dueAt: null });
-
-    await app.press('Sort by: Due date');
-    await app.press('Last updated');
-
-    expect(await app.findByText('Recently updated · 2')).toBeOnTheScreen();
-  });
-
-  it('restores the list with Clear filters when nothing matches', async () => {
-    const { app } = await openMyCases({ title: 'Hostel' });
-    await app.enterText('Search reference or title', 'zeppelin');
-    await app.findByText('No matching cases');
-
-    await app.press('Clear filters');
-
-    await expectTitles(app, ['Hostel']);
-  });
-});
-
-describe('closed cases', () => {
-  const closedFields = {
-    title: 'Cottage',
-    stage: 'Closed',
-    status: 'Approved',
-  };
-
-  it.each([
-    ['Stage', 'Closed'],
-    ['Status', 'Approved'],
-  ])('fetches them for the %s filter %s', async (filterName, optionName) => {
-    const { app } = await openMyCases({ title: 'Hostel' }, closedFields);
-    await expectTitles(app, ['Hostel']);
-
-    await applyFilter(app, filterName, optionName);
-
-    await expectTitles(app, ['Cottage']);
-  });
-
-  it('reaches them from an empty list', async () => {
-    const { app } = await openMyCases(closedFields);
-
-    await app.press('Show closed cases');
-
-    await expectTitles(app, ['Cottage']);
-  });
-
-  it('says offline that they are not saved, instead of finding none', async () => {
-    const { app, phone } = await openMyCases({ title: 'Hostel' }, closedFields);
-    phone.setAirplaneMode(true);
-
-    await applyFilter(app, 'Stage', 'Closed');
-
-    expect(await app.findByText(/isn’t saved on your phone/)).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,4 @@
-import { act, fireEvent, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
+import { act, fireEvent } from '@testing-library/react-native';
 import {
   createCase,
   createPhone,
@@ -7,7 +6,9 @@ import {
   crm,
   renderApp,
   signInAs,
+  waitForTimeline,
 } from '../support';
+import { enqueueNote } from '../support/phone/runtimeAccess';
 
 const SIGN_IN = 'Sign in with work account';
 const NO_CASES = 'No cases assigned to you.';
@@ -168,11 +169,7 @@ describe('a user who loses their role with unsent work', () => {
     const { app, phone } = await signInAs(user);
     await app.findByText(/saved for offline ·/);
     phone.setAirplaneMode(true);
-    await phone.runtime.session
-      .getUserSession()
-      .outbox.enqueueWrites([
-        { id: randomUUID(), target, kind: 'note', payload: { text: 'Seen.' } },
-      ]);
+    await enqueueNote(phone, target.id);
     await crm.setRole(user.id, null);
     // The role is read again when a 401 makes the app refresh its session.
     phone.network.failRequest('/notes', 401);
@@ -197,9 +194,7 @@ describe('a user who loses their role with unsent work', () => {
 
     await app.press('Sign in again');
 
-    await waitFor(async () =>
-      expect((await crm.getCase(target.id)).timeline).toHaveLength(1),
-    );
+    expect((await waitForTimeline(target.id)).timeline).toHaveLength(1);
   });
 });
 

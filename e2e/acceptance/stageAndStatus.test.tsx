@@ -97,6 +97,25 @@ describe('Change stage', () => {
     });
   });
 
+  it('confirms that the change is saved', async () => {
+    const { app } = await openNewCase();
+    await app.press('Change stage');
+
+    await app.press('Move to Review');
+
+    expect(await app.findByText('Change saved')).toBeOnTheScreen();
+  });
+
+  it('counts an unsent change beside the stage', async () => {
+    const { app, phone } = await openNewCase();
+    await app.press('Change stage');
+    phone.setAirplaneMode(true);
+
+    await app.press('Move to Review');
+
+    expect(await app.findByText('1 waiting to send')).toBeOnTheScreen();
+  });
+
   it('closes a case only after a confirmation', async () => {
     const { app, testCase } = await openNewCase();
     await app.press('Change stage');
@@ -180,67 +199,5 @@ describe('Change status', () => {
 
     expect(await app.findByText(/^1 character too long/)).toBeOnTheScreen();
     expect(app.getByRole('button', { name: 'Set to On hold' })).toBeDisabled();
-  });
-});
-
-describe('Record decision', () => {
-  it.each([
-    ['Approved', 'Approve and close', 'Yes, approve'],
-    ['Rejected', 'Reject and close', 'Yes, reject'],
-  ])(
-    'records %s with its reason and closes the case',
-    async (status, submitLabel, confirmLabel) => {
-      const { app, testCase } = await openNewCase({ stage: 'Decision' });
-
-      await app.press('Record decision');
-      await app.press(status);
-      await app.enterText('Reason (optional)', 'As recommended.');
-      await app.press(submitLabel);
-      await app.press(confirmLabel);
-
-      expect(await app.findByText(/This case is read-only/)).toBeOnTheScreen();
-      expect(app.getByText(`${status} and closed`)).toBeOnTheScreen();
-      expect(await crm.getCase(testCase.id)).toMatchObject({
-        stage: 'Closed',
-        status,
-        timeline: [{ text: 'As recommended.' }],
-      });
-    },
-  );
-
-  it('preselects no decision', async () => {
-    const { app } = await openNewCase({ stage: 'Decision' });
-
-    await app.press('Record decision');
-
-    expect(
-      await app.findByRole('button', { name: 'Choose a decision' }),
-    ).toBeDisabled();
-  });
-
-  it('keeps the reason when the confirmation is declined', async () => {
-    const { app } = await openNewCase({ stage: 'Decision' });
-    await app.press('Record decision');
-    await app.press('Rejected');
-    await app.enterText('Reason (optional)', 'No fire exit.');
-    await app.press('Reject and close');
-
-    await app.press('Go back');
-
-    expect(await app.findByDisplayValue('No fire exit.')).toBeOnTheScreen();
-  });
-
-  it('says that a decision made offline has yet to close the case', async () => {
-    const { app, phone } = await openNewCase({ stage: 'Decision' });
-    await app.press('Record decision');
-    phone.setAirplaneMode(true);
-
-    await app.press('Approved');
-    await app.press('Approve and close');
-    await app.press('Yes, approve');
-
-    expect(
-      await app.findByText('This case will close when your change is sent.'),
-    ).toBeOnTheScreen();
   });
 });

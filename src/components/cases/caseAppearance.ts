@@ -2,7 +2,7 @@ import type { Tone } from '../../theme';
 import type { CaseStatus, Stage } from '../../types/api';
 import type { IconName } from '../ui';
 
-interface Appearance {
+export interface Appearance {
   icon: IconName;
   tone: Tone;
 }
@@ -32,3 +32,17 @@ export const STATUS_APPEARANCE: Record<CaseStatus, Appearance> = {
   Rejected: { icon: 'close-circle', tone: 'danger' },
   Withdrawn: { icon: 'remove-circle', tone: 'neutral' },
 };
+
+/** Bare glyphs for a tinted tile, where a chip's enclosed icons would nest two shapes. */
+export const STATUS_TILE_ICONS: Record<CaseStatus, IconName> = {
+  Open: 'play',
+  OnHold: 'pause',
+  AwaitingApplicant: 'hourglass-outline',
+  Approved: 'checkmark',
+  Rejected: 'close',
+  Withdrawn: 'remove',
+};
+
+export function getStatusTile(status: CaseStatus): Appearance {
+  return { ...STATUS_APPEARANCE[status], icon: STATUS_TILE_ICONS[status] };
+}

@@ -75,6 +75,7 @@ export const caseList = {
   noMatches: {
     title: 'No matching cases',
     message: 'Try other words or fewer filters.',
+    searchClosed: 'Search closed cases',
   },
   loadError: 'Couldn’t load your cases',
   closed: {

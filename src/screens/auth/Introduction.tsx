@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconTile, Text } from '../../components/ui';
-import { spacing } from '../../theme';
+import { MAX_TITLE_FONT_SCALE, spacing } from '../../theme';
 import { Logo } from './Logo';
 
 const FEATURES = [
@@ -26,7 +26,11 @@ export const Introduction = ({
       <Text role="heading" variant="display" style={styles.name}>
         {t('common.appName')}
       </Text>
-      <Text color="textMuted" style={styles.tagline}>
+      <Text
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.tagline}
+      >
         {t('auth.tagline')}
       </Text>
       {areFeaturesShown && (

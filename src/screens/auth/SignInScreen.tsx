@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Callout, Screen, ScrollBody, Text } from '../../components/ui';
+import {
+  ActionBar,
+  Button,
+  Callout,
+  Screen,
+  ScrollBody,
+  Text,
+} from '../../components/ui';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectOutboxItems } from '../../store/selectors';
 import { spacing } from '../../theme';
@@ -34,6 +41,8 @@ export const SignInScreen = (): ReactElement => {
             }
           />
         )}
+      </ScrollBody>
+      <ActionBar isTransparent>
         <SignInProblem hasFailed={status === 'failed'} />
         <Button
           icon="business-outline"
@@ -49,7 +58,7 @@ export const SignInScreen = (): ReactElement => {
         >
           {t('auth.staffOnly')}
         </Text>
-      </ScrollBody>
+      </ActionBar>
     </Screen>
   );
 };

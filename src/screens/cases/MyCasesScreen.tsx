@@ -30,6 +30,12 @@ export const MyCasesScreen = (): ReactElement => {
     ({ id }: Case) => navigation.navigate('CaseDetail', { caseId: id }),
     [navigation],
   );
+  const showClosedCases = (): void => updateFilters({ stages: ['Closed'] });
+  const canSearchClosed = filters.search !== '' && !closedList;
+  const isFilterBarShown =
+    isFiltered ||
+    caseload.status === 'loading' ||
+    Boolean(caseload.data?.length);
 
   const renderEmptyState = (): ReactElement => {
     const pendingSource = sources.find(({ status }) => status !== 'ready');
@@ -47,18 +53,19 @@ export const MyCasesScreen = (): ReactElement => {
       );
     }
     return isFiltered ? (
-      <NoMatchesState onClearFilters={clearFilters} />
-    ) : (
-      <NoCasesState
-        onShowClosed={() => updateFilters({ stages: ['Closed'] })}
+      <NoMatchesState
+        onClearFilters={clearFilters}
+        onSearchClosed={canSearchClosed ? showClosedCases : undefined}
       />
+    ) : (
+      <NoCasesState onShowClosed={showClosedCases} />
     );
   };
 
   return (
     <Screen>
       <CaseloadHeader caseload={caseload} now={now} />
-      {(isFiltered || caseload.data?.length !== 0) && (
+      {isFilterBarShown && (
         <CaseFilterBar filters={filters} now={now} onChange={updateFilters} />
       )}
       <CaseSectionList

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { needsAttention } from '../../../sync/outbox/itemRules';
 import { layout, spacing } from '../../../theme';
-import type { Case } from '../../../types/api';
+import type { CaseView } from '../../../types/outbox';
 import { getDayOffset } from '../../../utils/formatDate';
 import { isOverdue } from '../../../utils/overdue';
 import { Chip, Text } from '../../ui';
@@ -11,7 +12,7 @@ import { StatusChip } from '../StatusChip';
 import { StageStepper } from './StageStepper';
 
 interface CaseHeaderProps {
-  caseView: Case;
+  caseView: CaseView;
   now: number;
 }
 
@@ -21,6 +22,8 @@ export const CaseHeader = ({
 }: CaseHeaderProps): ReactElement => {
   const { t } = useTranslation();
   const overdueDayCount = -getDayOffset(caseView.dueAt ?? now, now);
+  const { unsentItems = [] } = caseView;
+  const waitingCount = unsentItems.filter(item => !needsAttention(item)).length;
 
   return (
     <View style={styles.header}>
@@ -45,6 +48,13 @@ export const CaseHeader = ({
                 ? t('caseDetail.daysOverdue', { count: overdueDayCount })
                 : t('caseDetail.overdue')
             }
+          />
+        )}
+        {waitingCount > 0 && (
+          <Chip
+            tone="warning"
+            icon="cloud-upload-outline"
+            label={t('caseDetail.unsent.waiting', { total: waitingCount })}
           />
         )}
       </View>

@@ -2,13 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
 import type { CaseDetailView } from '../../../types/outbox';
 import {
   countSlots,
   listDocumentSlots,
   type DocumentSlot,
 } from '../../../utils/documentSlots';
-import { Chip, IconTile, ListCard, ListRow } from '../../ui';
+import {
+  Chip,
+  IconTile,
+  ListCard,
+  ListRow,
+  useIsCompactLayout,
+} from '../../ui';
 
 /** The chip shows the first of these that any slot has. */
 const OUTSTANDING_STATES = ['missing', 'pending'] as const;
@@ -40,9 +48,18 @@ export const DocumentsRow = ({
 }: DocumentsRowProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompactLayout = useIsCompactLayout();
   const slots = listDocumentSlots(caseView, requiredCategories);
   const chipState = OUTSTANDING_STATES.find(
     state => countSlots(slots, state) > 0,
+  );
+  const chip = chipState && (
+    <Chip
+      tone="warning"
+      label={t(`caseDetail.documents.${chipState}`, {
+        total: countSlots(slots, chipState),
+      })}
+    />
   );
 
   return (
@@ -51,21 +68,18 @@ export const DocumentsRow = ({
         title={t('caseDetail.documents.title')}
         subtitle={formatSummary(slots, caseView.documents.length, t)}
         leading={<IconTile icon="documents-outline" />}
-        trailing={
-          chipState && (
-            <Chip
-              tone="warning"
-              label={t(`caseDetail.documents.${chipState}`, {
-                total: countSlots(slots, chipState),
-              })}
-            />
-          )
-        }
+        trailing={!isCompactLayout && chip}
         hasChevron
         onPress={() =>
           navigation.navigate('Documents', { caseId: caseView.id })
         }
-      />
+      >
+        {isCompactLayout && chip && <View style={styles.chipLine}>{chip}</View>}
+      </ListRow>
     </ListCard>
   );
 };
+
+const styles = StyleSheet.create({
+  chipLine: { flexDirection: 'row', marginTop: spacing.xs },
+});

@@ -1,25 +1,13 @@
-import type { Tone } from '../../../theme';
 import type { CaseStatus, Stage, WriteKind } from '../../../types/api';
 import type { OutboxItem, TimelineEntryView } from '../../../types/outbox';
-import type { IconName } from '../../ui';
-import { STAGE_APPEARANCE, STATUS_APPEARANCE } from '../caseAppearance';
+import {
+  getStatusTile,
+  STAGE_APPEARANCE,
+  STATUS_APPEARANCE,
+  type Appearance,
+} from '../caseAppearance';
 
-interface EntryAppearance {
-  icon: IconName;
-  tone: Tone;
-}
-
-/** Bare glyphs for a tinted tile, where a chip's enclosed icons would nest two shapes. */
-export const STATUS_TILE_ICONS: Record<CaseStatus, IconName> = {
-  Open: 'play',
-  OnHold: 'pause',
-  AwaitingApplicant: 'hourglass-outline',
-  Approved: 'checkmark',
-  Rejected: 'close',
-  Withdrawn: 'remove',
-};
-
-const KIND_APPEARANCE: Record<WriteKind, EntryAppearance> = {
+const KIND_APPEARANCE: Record<WriteKind, Appearance> = {
   note: { icon: 'chatbubble-outline', tone: 'primary' },
   upload: { icon: 'document-text-outline', tone: 'stageInspection' },
   assign: { icon: 'person-outline', tone: 'neutral' },
@@ -27,7 +15,7 @@ const KIND_APPEARANCE: Record<WriteKind, EntryAppearance> = {
   status: { icon: 'swap-horizontal', tone: 'neutral' },
 };
 
-const UNSENT_APPEARANCE: Record<OutboxItem['state'], EntryAppearance> = {
+const UNSENT_APPEARANCE: Record<OutboxItem['state'], Appearance> = {
   pending: { icon: 'time-outline', tone: 'warning' },
   sending: { icon: 'time-outline', tone: 'warning' },
   failed: { icon: 'alert', tone: 'danger' },
@@ -47,7 +35,7 @@ export function getEntryAppearance({
   kind,
   newValue,
   unsentItem,
-}: TimelineEntryView): EntryAppearance {
+}: TimelineEntryView): Appearance {
   if (unsentItem) {
     return UNSENT_APPEARANCE[unsentItem.state];
   }
@@ -55,10 +43,9 @@ export function getEntryAppearance({
     return { ...KIND_APPEARANCE.stage, tone: STAGE_APPEARANCE[newValue].tone };
   }
   if (kind === 'status' && isStatus(newValue)) {
-    return {
-      ...STATUS_APPEARANCE[newValue],
-      icon: STATUS_TILE_ICONS[newValue],
-    };
+    return getStatusTile(newValue);
   }
   return KIND_APPEARANCE[kind];
 }
+
+export { STATUS_TILE_ICONS } from '../caseAppearance';

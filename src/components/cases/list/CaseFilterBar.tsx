@@ -1,25 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import type { CaseStatus } from '../../../types/api';
-import { SearchField } from '../../ui';
-import { STAGE_APPEARANCE, STAGES, STATUS_APPEARANCE } from '../caseAppearance';
+import { SearchField, useIsCompactLayout } from '../../ui';
+import {
+  STAGE_APPEARANCE,
+  STAGES,
+  STATUS_APPEARANCE,
+  getStatusTile,
+} from '../caseAppearance';
 import { hasActiveFilters, type CaseFilters } from './caseFilters';
 import { DueDateFilter } from './DueDateFilter';
 import { MultiSelectFilter } from './MultiSelectFilter';
 import { SortControl } from './SortControl';
 
 const STATUSES = Object.keys(STATUS_APPEARANCE) as CaseStatus[];
-
-/** At normal text size, this width fits three unset chips and the sort order's name. */
-const MIN_EXPANDED_WIDTH = 360;
 
 interface CaseFilterBarProps {
   filters: CaseFilters;
@@ -40,8 +36,7 @@ export const CaseFilterBar = ({
   children,
 }: CaseFilterBarProps): ReactElement => {
   const { t } = useTranslation();
-  const { width } = useSafeAreaFrame();
-  const { fontScale } = useWindowDimensions();
+  const isCompactLayout = useIsCompactLayout();
   const hasWideChips =
     Boolean(children) || hasActiveFilters({ ...filters, search: '' });
 
@@ -81,7 +76,7 @@ export const CaseFilterBar = ({
           options={STATUSES.map(value => ({
             value,
             label: t(`common.statuses.${value}`),
-            ...STATUS_APPEARANCE[value],
+            ...getStatusTile(value),
           }))}
           values={filters.statuses}
           onChange={statuses => onChange({ statuses })}
@@ -95,7 +90,7 @@ export const CaseFilterBar = ({
           <View style={styles.sort}>
             <SortControl
               sort={filters.sort}
-              isCompact={hasWideChips || width / fontScale < MIN_EXPANDED_WIDTH}
+              isCompact={hasWideChips || isCompactLayout}
               onChange={sort => onChange({ sort })}
             />
           </View>

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../../hooks/storeHooks';
 import { canViewTeam } from '../../../utils/roles';
-import { Button, EmptyState } from '../../ui';
+import { EmptyState } from '../../ui';
 
 interface NoCasesStateProps {
   onShowClosed(): void;
@@ -22,23 +21,15 @@ export const NoCasesState = ({
   };
 
   return (
-    <View style={styles.container}>
-      <EmptyState
-        icon="file-tray-outline"
-        title={t('caseList.empty.title')}
-        message={t('caseList.empty.message')}
-        action={canViewTeam(role) ? teamQueueAction : undefined}
-      />
-      <Button
-        variant="link"
-        size="small"
-        label={t('caseList.empty.showClosed')}
-        onPress={onShowClosed}
-      />
-    </View>
+    <EmptyState
+      icon="file-tray-outline"
+      title={t('caseList.empty.title')}
+      message={t('caseList.empty.message')}
+      action={canViewTeam(role) ? teamQueueAction : undefined}
+      secondaryAction={{
+        label: t('caseList.empty.showClosed'),
+        onPress: onShowClosed,
+      }}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
-});

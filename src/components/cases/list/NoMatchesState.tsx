@@ -4,10 +4,12 @@ import { EmptyState } from '../../ui';
 
 interface NoMatchesStateProps {
   onClearFilters(): void;
+  onSearchClosed?(): void;
 }
 
 export const NoMatchesState = ({
   onClearFilters,
+  onSearchClosed,
 }: NoMatchesStateProps): ReactElement => {
   const { t } = useTranslation();
 
@@ -21,6 +23,12 @@ export const NoMatchesState = ({
         label: t('caseList.filters.clearAll'),
         onPress: onClearFilters,
       }}
+      secondaryAction={
+        onSearchClosed && {
+          label: t('caseList.noMatches.searchClosed'),
+          onPress: onSearchClosed,
+        }
+      }
     />
   );
 };

@@ -1,4 +1,5 @@
 import type { CaseListParams, CaseStatus, Stage } from '../../../types/api';
+import { isDecision } from '../../../utils/decisions';
 import { getStartOfDay } from '../../../utils/formatDate';
 import { getSearchTerms } from '../../../utils/searchText';
 import { STAGES } from '../caseAppearance';
@@ -37,9 +38,6 @@ export const DEFAULT_FILTERS: CaseFilters = {
 
 const PRESET_LAST_DAY_OFFSETS = { today: 0, next7Days: 7, next30Days: 30 };
 
-/** Only closed cases have these statuses. */
-const DECISION_STATUSES: CaseStatus[] = ['Approved', 'Rejected'];
-
 export function hasActiveFilters({
   search,
   stages,
@@ -56,10 +54,9 @@ export function hasActiveFilters({
 
 /** Returns the stages to request. None means all but Closed, which would hide every decided case. */
 function getRequestedStages({ stages, statuses }: CaseFilters): Stage[] {
-  const hasDecision = statuses.some(status =>
-    DECISION_STATUSES.includes(status),
-  );
-  return stages.length === 0 && hasDecision ? [...STAGES] : stages;
+  return stages.length === 0 && statuses.some(isDecision)
+    ? [...STAGES]
+    : stages;
 }
 
 /** Returns the first and last millisecond that `due` accepts. Overdue has no bounds: it is a rule of its own. */

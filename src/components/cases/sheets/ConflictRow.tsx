@@ -55,10 +55,12 @@ export const ConflictRow = ({
           </Text>
           <View style={styles.line}>
             <ValueChip kind={kind} state={oldState} />
-            <View aria-label={t('caseDetail.conflict.changedTo')}>
-              <Icon name="arrow-forward" size={14} />
+            <View style={styles.newValue}>
+              <View aria-label={t('caseDetail.conflict.changedTo')}>
+                <Icon name="arrow-forward" size={14} />
+              </View>
+              <ValueChip kind={kind} state={newState} />
             </View>
-            <ValueChip kind={kind} state={newState} />
           </View>
         </View>
       </View>
@@ -68,7 +70,7 @@ export const ConflictRow = ({
 };
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs, paddingVertical: spacing.md },
+  row: { gap: spacing.sm, paddingVertical: spacing.md },
   summary: { gap: spacing.xs },
   line: {
     flexDirection: 'row',
@@ -76,6 +78,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
+    maxWidth: '100%',
+  },
+  newValue: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     maxWidth: '100%',
   },
   change: { justifyContent: 'space-between' },

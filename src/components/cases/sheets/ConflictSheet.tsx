@@ -6,6 +6,7 @@ import { useConflict } from '../../../hooks/useConflict';
 import { spacing } from '../../../theme';
 import type { OutboxItem } from '../../../types/outbox';
 import type { StateChangeItem } from '../../../utils/conflicts';
+import { joinCaption } from '../../../utils/textDirection';
 import {
   BottomSheet,
   Button,
@@ -45,6 +46,9 @@ const StateConflictSheet = ({
           }}
         />
       )}
+      {conflict.status === 'error' && (
+        <Button label={t('common.tryAgain')} onPress={conflict.reload} />
+      )}
       <Button
         variant="soft"
         label={t('caseDetail.conflict.discard')}
@@ -72,17 +76,13 @@ const StateConflictSheet = ({
         style={styles.closeButton}
       />
       <Text variant="caption" color="textMuted" isCentered numberOfLines={1}>
-        {item.caseReference} · {item.caseTitle}
+        {joinCaption(item.caseReference, item.caseTitle)}
       </Text>
       {conflict.status === 'blocked' && (
         <Callout tone="warning" message={conflict.reason} />
       )}
       {conflict.status === 'error' && (
-        <Callout
-          tone="warning"
-          message={t('caseDetail.conflict.loadError')}
-          action={{ label: t('common.tryAgain'), onPress: conflict.reload }}
-        />
+        <Callout tone="warning" message={t('caseDetail.conflict.loadError')} />
       )}
       <ConflictComparison item={item} serverCase={conflict.serverCase} />
     </BottomSheet>

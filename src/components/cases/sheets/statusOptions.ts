@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { CaseStatus, StageRule } from '../../../types/api';
 import { isDecision } from '../../../utils/decisions';
-import { STATUS_APPEARANCE } from '../caseAppearance';
-import { STATUS_TILE_ICONS } from '../detail/entryAppearance';
+import { getStatusTile } from '../caseAppearance';
 import type { ChangeOption } from './stateChange';
 
 function createStatusOption(
@@ -12,11 +11,10 @@ function createStatusOption(
   const title = t(`common.statuses.${status}`);
   const closesCase = resultingStage === 'Closed';
   const option: ChangeOption = {
+    ...getStatusTile(status),
     value: status,
     title,
     description: t(`caseDetail.status.descriptions.${status}`),
-    icon: STATUS_TILE_ICONS[status],
-    tone: STATUS_APPEARANCE[status].tone,
     submitLabel: t('caseDetail.status.submit', { status: title }),
     createWrite: comment => ({
       kind: 'status',

@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod/v3';
+import { useShowToast } from '../../../hooks/storeHooks';
 import { useEnqueueWrite } from '../../../hooks/useEnqueueWrite';
 import { createTextSchema } from '../../../utils/textSchema';
 import type { CaseSheetProps, ChangeOption } from './stateChange';
@@ -46,6 +47,7 @@ export function useStateChangeForm({
   onClose,
 }: StateChangeFormOptions): StateChangeForm {
   const { t } = useTranslation();
+  const showToast = useShowToast();
   const [id] = useState(() => createUuid());
   const [confirmation, setConfirmation] =
     useState<ChangeOption['confirmation']>();
@@ -64,6 +66,7 @@ export function useStateChangeForm({
   async function saveChange(values: FormValues): Promise<void> {
     const write = selectedOption?.createWrite(values.comment || undefined);
     if (write && (await enqueueWrite({ ...write, id, target }))) {
+      showToast({ messageKey: 'caseDetail.form.saved', tone: 'success' });
       onClose();
     }
   }
