@@ -1,6 +1,8 @@
+import { screen } from '@testing-library/react-native';
 import { listCachedCases, reloadCase } from '../../src/sync/cache/caseCache';
 import { refreshCache } from '../../src/sync/cache/refreshCache';
-import { createCase, createUser, crm } from '../support';
+import { createCase, createUser, crm, renderApp } from '../support';
+import { trackCardRenders } from '../support/jest/cardRenders';
 import { createSyncedPhone } from '../support/jest/syncedPhone';
 import {
   enqueueNote,
@@ -78,33 +80,24 @@ describe('the caseload', () => {
       { state: 'failed', lastError: 'not_found' },
     ]);
   });
-});
 
-describe('an acknowledged write', () => {
-  it.each([
-    ['caseload refresh', 'GET /caseload', refreshCache],
-    ['read of its case', 'GET /cases/', reloadCase],
-  ])('is not undone by a slow %s', async (_name, pattern, startRead) => {
+  it('does not regain a reassigned case from a slow refresh', async () => {
     const { phone, user, caseId } = await createSyncedPhone();
-    await crm.changeCase(caseId, {
-      actorId: user.id,
-      note: 'Changes the ETag.',
-    });
-    const response = phone.network.holdResponse(pattern);
-    const read = startRead(getSession(phone), caseId);
+    await crm.changeCase(caseId, { actorId: user.id, status: 'OnHold' });
+    const response = phone.network.holdResponse('GET /caseload');
+    const refresh = refreshCache(getSession(phone));
     await response.waitUntilHeld();
-    await enqueueWrite(phone, caseId, {
-      kind: 'stage',
-      payload: { stage: 'Review' },
-    });
-    await getSession(phone).outbox.waitUntilIdle();
+    await reassignToColleague(user, caseId);
+    await reloadCase(getSession(phone), caseId);
 
     response.release();
-    await read;
+    await refresh;
 
-    expect(readCachedCase(phone, caseId).stage).toBe('Review');
+    expect(readCachedCase(phone, caseId)).toBeNull();
   });
+});
 
+describe('saving a note', () => {
   it('rewrites only its own cached case', async () => {
     const { phone, user, caseId } = await createSyncedPhone();
     await createCase(user);
@@ -118,5 +111,19 @@ describe('an acknowledged write', () => {
       .map(([key]) => key)
       .filter(key => key.startsWith('cache/'));
     expect(cacheKeys).toEqual([expect.stringContaining(caseId)]);
+  });
+
+  it('re-renders only its own card', async () => {
+    const { phone, user, caseId } = await createSyncedPhone();
+    await createCase(user);
+    await refreshCache(getSession(phone));
+    await renderApp(phone).findByText(/2 cases saved for offline/);
+    const listRenderedCaseIds = trackCardRenders(screen.UNSAFE_root);
+
+    await enqueueNote(phone, caseId);
+    await waitUntilSynced(phone);
+    await screen.findByText(/2 cases saved for offline/);
+
+    expect(listRenderedCaseIds()).toEqual([caseId]);
   });
 });

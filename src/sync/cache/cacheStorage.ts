@@ -4,7 +4,7 @@ import { assertStorableSize } from '../../utils/storageLimit';
 
 const MAX_ENTRY_BYTES = 1_000_000;
 
-export interface CacheEntry {
+interface CacheEntry {
   queryKey: QueryKey;
   data: unknown;
   /** Device time in epoch milliseconds. */
@@ -13,7 +13,8 @@ export interface CacheEntry {
 
 /** One user's cache on disk, with one stored value for each query. */
 export interface CacheStorage {
-  readEntries(): Promise<(CacheEntry & { queryHash: string })[]>;
+  /** Returns the entries by query hash, and deletes those that are not valid JSON. */
+  readEntries(): Promise<Map<string, CacheEntry>>;
   writeEntry(queryHash: string, entry: CacheEntry): Promise<void>;
   deleteEntry(queryHash: string): Promise<void>;
   deleteAllEntries(): Promise<void>;
@@ -33,12 +34,15 @@ export function createCacheStorage(
 
   return {
     async readEntries() {
-      const pairs = await storage.multiGet(await listKeys());
-      return pairs.flatMap(([key, value]) =>
-        value
-          ? [{ ...JSON.parse(value), queryHash: key.slice(keyPrefix.length) }]
-          : [],
-      );
+      const entries = new Map<string, CacheEntry>();
+      for (const [key, value] of await storage.multiGet(await listKeys())) {
+        try {
+          entries.set(key.slice(keyPrefix.length), JSON.parse(value ?? ''));
+        } catch {
+          await storage.removeItem(key);
+        }
+      }
+      return entries;
     },
     async writeEntry(queryHash, entry) {
       const value = JSON.stringify(entry);

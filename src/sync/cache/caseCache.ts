@@ -32,14 +32,16 @@ export function listCachedCases(queryClient: QueryClient): CaseDetail[] {
     .map(query => query.state.data as CaseDetail);
 }
 
-/** Orders two responses that overlapped in time: every write adds a timeline entry. */
-export function selectNewerCase(
-  received: CaseDetail,
-  cached: CachedCase | undefined,
-): CaseDetail {
-  return cached && cached.timeline.length > received.timeline.length
-    ? cached
-    : received;
+/**
+ * Orders two responses that overlapped in time. A write from the app adds a
+ * timeline entry; a change made in the CRM itself may only advance `modifiedOn`.
+ */
+export function isNewerCase(candidate: CaseDetail, other: CaseDetail): boolean {
+  const otherEntryIds = new Set(other.timeline.map(entry => entry.id));
+  return (
+    candidate.timeline.some(entry => !otherEntryIds.has(entry.id)) ||
+    Date.parse(candidate.modifiedOn) > Date.parse(other.modifiedOn)
+  );
 }
 
 /** Leaves an unchanged case untouched, so it is not rewritten on disk. */
@@ -66,8 +68,8 @@ export async function storeAcknowledgedCase(
   } else if (cached === null) {
     // The 404 may be newer or older than this response; only the server knows.
     await queryClient.refetchQueries({ queryKey });
-  } else {
-    storeCase(queryClient, selectNewerCase(received, cached));
+  } else if (!cached || isNewerCase(received, cached)) {
+    queryClient.setQueryData(queryKey, received);
   }
 }
 
@@ -82,9 +84,9 @@ export function getCaseQueryOptions(
       try {
         const received = await api.getCase(caseId, signal);
         const cached = getCachedCase(queryClient, caseId);
-        return cached === cachedAtStart
-          ? received
-          : selectNewerCase(received, cached);
+        const isSuperseded =
+          cached && cached !== cachedAtStart && !isNewerCase(received, cached);
+        return isSuperseded ? cached : received;
       } catch (error) {
         // A malformed link yields `invalid_request`.
         if (hasErrorCode(error, 'not_found', 'invalid_request')) {

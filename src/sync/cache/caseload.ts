@@ -4,15 +4,16 @@ import type { Case, CaseDetail } from '../../types/api';
 import type { SyncContext } from '../syncContext';
 import {
   getCachedCase,
+  isNewerCase,
   listCachedCases,
   reloadCase,
-  selectNewerCase,
   storeCase,
 } from './caseCache';
 import { queryKeys } from './queryKeys';
+import { STORED_LAST } from './queryPersister';
 
 /** The caseload query holds only this index; each case is cached under its own key. */
-export interface CaseloadPage {
+interface CaseloadPage {
   cursor?: string;
   etag?: string;
   caseIds: string[];
@@ -40,6 +41,8 @@ export function getCaseloadQueryOptions(
   return {
     queryKey: queryKeys.caseload,
     queryFn: ({ signal }) => fetchCaseload(context, signal),
+    // A stored ETag that is newer than a stored case would prevent its download.
+    meta: STORED_LAST,
   };
 }
 
@@ -47,8 +50,9 @@ async function fetchCaseload(
   context: SyncContext,
   signal: AbortSignal,
 ): Promise<CaseloadPage[]> {
-  // A cached case that is not in this set was stored during the refresh, and may be newer than it.
-  const casesAtStart = new Set(listCachedCases(context.queryClient));
+  const casesAtStart = new Map(
+    listCachedCases(context.queryClient).map(cached => [cached.id, cached]),
+  );
   const pages: CaseloadPage[] = [];
   let cursor: string | undefined;
   do {
@@ -62,7 +66,7 @@ async function fetchCaseload(
     cached =>
       isInCaseload(cached, context.userId) &&
       !listedIds.has(cached.id) &&
-      casesAtStart.has(cached),
+      casesAtStart.get(cached.id) === cached,
   );
   await evictCases(context, unlistedCases);
   await context.persister.saveUnsavedQueries();
@@ -72,7 +76,7 @@ async function fetchCaseload(
 async function fetchPage(
   { api, queryClient }: SyncContext,
   cursor: string | undefined,
-  casesAtStart: Set<CaseDetail>,
+  casesAtStart: Map<string, CaseDetail>,
   signal: AbortSignal,
 ): Promise<CaseloadPage> {
   const cachedPage = getCachedPages(queryClient).find(
@@ -94,13 +98,9 @@ async function fetchPage(
   }
 
   for (const received of response.items) {
-    const cached = getCachedCase(queryClient, received.id);
-    storeCase(
-      queryClient,
-      cached && casesAtStart.has(cached)
-        ? received
-        : selectNewerCase(received, cached),
-    );
+    if (!isSuperseded(queryClient, received, casesAtStart.get(received.id))) {
+      storeCase(queryClient, received);
+    }
   }
   return {
     cursor,
@@ -108,6 +108,18 @@ async function fetchPage(
     caseIds: response.items.map(item => item.id),
     nextCursor: response.nextCursor,
   };
+}
+
+/** True if, during the refresh, another response evicted the case or stored a newer one. */
+function isSuperseded(
+  queryClient: QueryClient,
+  received: CaseDetail,
+  cachedAtStart: CaseDetail | undefined,
+): boolean {
+  const cached = getCachedCase(queryClient, received.id);
+  return cached
+    ? cached !== cachedAtStart && isNewerCase(cached, received)
+    : cached === null && cachedAtStart !== undefined;
 }
 
 /** A case that is on screen or has unsent writes is read again instead, since it may still be readable. */

@@ -13,6 +13,9 @@ const MAX_STORED_PAGES = 10;
 /** As a query's `meta`, keeps its data off the disk. */
 export const MEMORY_ONLY = { isMemoryOnly: true };
 
+/** As a query's `meta`, keeps its new data off the disk while another query is unsaved. */
+export const STORED_LAST = { isStoredLast: true };
+
 export interface QueryPersister {
   /** Loads the stored queries, then stores every change until the session ends. */
   restoreQueries(): Promise<void>;
@@ -71,6 +74,13 @@ export function createQueryPersister({
       return;
     }
     const query = queryCache.get(queryHash);
+    if (
+      query?.meta?.isStoredLast &&
+      [...unsavedHashes].some(unsavedHash => unsavedHash !== queryHash)
+    ) {
+      unsavedHashes.add(queryHash);
+      return;
+    }
     const savedAt = savedAtByHash.get(queryHash);
     trackWrite(
       queryHash,
@@ -105,12 +115,8 @@ export function createQueryPersister({
   return {
     async restoreQueries() {
       try {
-        for (const {
-          queryHash,
-          queryKey,
-          data,
-          savedAt,
-        } of await cacheStorage.readEntries()) {
+        const entries = await cacheStorage.readEntries();
+        for (const [queryHash, { queryKey, data, savedAt }] of entries) {
           queryClient.setQueryData(queryKey, data, { updatedAt: savedAt });
           savedAtByHash.set(queryHash, savedAt);
         }

@@ -44,6 +44,8 @@ export function invalidateAggregates(queryClient: QueryClient): void {
     queryKeys.team,
     queryKeys.dashboard,
   ]) {
+    // Invalidation alone does not restart a first load, whose response may predate the change.
+    queryClient.cancelQueries({ queryKey, type: 'active' });
     queryClient.invalidateQueries({ queryKey });
   }
 }
