@@ -1,106 +1,52 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import sharp from 'sharp';
-import { selectOutboxItems } from '../../src/store/selectors';
 import {
-  createCase,
   createJpeg,
   createPdf,
-  createPhone,
-  createUser,
   crm,
   MEGABYTE,
   waitForTimeline,
   waitUntil,
 } from '../support';
+import { createSyncedPhone } from '../support/jest/syncedPhone';
+import { uploadFixture } from '../support/jest/uploadFixture';
+import { getSession, listOutboxItems } from '../support/phone/runtimeAccess';
 import {
   fetchDocumentContent,
   queueUploads,
   UPLOAD_REQUEST,
 } from '../support/uploads';
 
-/** The transform from an upright image to the stored pixels, by EXIF orientation. sharp mirrors before it rotates. */
-const ORIENTATIONS = [
-  { orientation: 1, isMirrored: false, angle: 0 },
-  { orientation: 2, isMirrored: true, angle: 0 },
-  { orientation: 3, isMirrored: false, angle: 180 },
-  { orientation: 4, isMirrored: true, angle: 180 },
-  { orientation: 5, isMirrored: true, angle: 270 },
-  { orientation: 6, isMirrored: false, angle: 270 },
-  { orientation: 7, isMirrored: true, angle: 90 },
-  { orientation: 8, isMirrored: false, angle: 90 },
-];
-
-async function createSignedInPhone(fields) {
-  const user = await createUser('officer');
-  const testCase = await createCase(user, fields);
-  const phone = await createPhone();
-  await phone.signIn(user);
-  const session = phone.runtime.session.getUserSession();
-  await waitUntil(() => session.queryClient.isFetching() === 0);
-  return { phone, session, testCase, user };
-}
-
-function listOutboxItems(session) {
-  return selectOutboxItems(session.store.getState());
-}
-
-/** Returns the document that the server stores for `fixture`, with its content. */
-async function uploadFixture(fixture) {
-  const { phone, testCase } = await createSignedInPhone();
-  await queueUploads(phone, testCase, [fixture]);
-  const [document] = (await waitForTimeline(testCase.id)).documents;
-  return {
-    ...document,
-    content: await fetchDocumentContent(phone, document.id),
-  };
-}
-
-function createImage(width, height, background) {
-  return sharp({ create: { width, height, background, channels: 4 } });
-}
-
-async function encodeJpeg(image) {
-  return {
-    name: 'Photo.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await image.jpeg().toBuffer(),
-  };
-}
-
-async function readFirstPixel(content) {
-  const [luminance] = await sharp(content).greyscale().raw().toBuffer();
-  return luminance;
-}
-
 describe('an upload', () => {
   it('finishes on a slow link for as long as it progresses', async () => {
-    const { phone, session, testCase } = await createSignedInPhone();
+    const { phone, testCase } = await createSyncedPhone();
     phone.transfers.setChunkDuration(10_000);
 
     await queueUploads(phone, testCase, [createPdf({ sizeBytes: MEGABYTE })]);
-    await session.outbox.waitUntilIdle();
+    await getSession(phone).outbox.waitUntilIdle();
 
     expect(phone.network.getRequests(UPLOAD_REQUEST)).toHaveLength(1);
-    expect(listOutboxItems(session)).toEqual([]);
+    expect(listOutboxItems(phone)).toEqual([]);
   });
 
   it('times out after 20 s without progress', async () => {
-    const { phone, session, testCase } = await createSignedInPhone();
+    const { phone, testCase } = await createSyncedPhone();
     phone.network.holdRequest(UPLOAD_REQUEST);
     await queueUploads(phone, testCase, [createPdf()]);
-    await waitUntil(() => session.store.getState().sync.uploadProgress);
+    await waitUntil(
+      () => getSession(phone).store.getState().sync.uploadProgress,
+    );
 
     phone.clock.advance(20_000);
-    await session.outbox.waitUntilIdle();
+    await getSession(phone).outbox.waitUntilIdle();
 
-    expect(listOutboxItems(session)).toMatchObject([
+    expect(listOutboxItems(phone)).toMatchObject([
       { state: 'pending', attempts: 1, lastError: 'no_response' },
     ]);
   });
 
   it('succeeds after temporary files are deleted and the base directory moves', async () => {
-    const { phone, testCase } = await createSignedInPhone();
+    const { phone, testCase } = await createSyncedPhone();
     phone.setAirplaneMode(true);
     await queueUploads(phone, testCase, [createPdf(), await createJpeg()]);
     phone.kill();
@@ -114,7 +60,7 @@ describe('an upload', () => {
   });
 
   it('leaves no temporary file, whether it is accepted or rejected', async () => {
-    const { phone, testCase } = await createSignedInPhone();
+    const { phone, testCase } = await createSyncedPhone();
     const buffer = Buffer.from('text');
 
     await queueUploads(phone, testCase, [
@@ -147,92 +93,29 @@ describe('an upload', () => {
     expect(sizeBytes).toBe(25 * MEGABYTE);
   });
 
-  it('takes its type from the extension if the picker reports none', async () => {
-    const { mimeType } = await uploadFixture({
-      ...createPdf(),
-      mimeType: null,
-    });
-
-    expect(mimeType).toBe('application/pdf');
-  });
-});
-
-describe('a photo', () => {
-  it.each(ORIENTATIONS)(
-    'with EXIF orientation $orientation arrives upright',
-    async ({ orientation, isMirrored, angle }) => {
-      const uprightImage = await createImage(16, 16, 'black')
-        .extend({ right: 48, bottom: 16, background: 'white' })
-        .png()
-        .toBuffer();
-      const fixture = await encodeJpeg(
-        sharp(uprightImage)
-          .flop(isMirrored)
-          .rotate(angle)
-          .withMetadata({ orientation }),
-      );
-
-      const { content } = await uploadFixture(fixture);
-
-      expect(await sharp(content).metadata()).toMatchObject({
-        width: 64,
-        height: 32,
+  it.each([null, 'application/octet-stream', 'application/x-pdf'])(
+    'takes its type from the extension if the picker reports %s',
+    async reportedType => {
+      const { mimeType } = await uploadFixture({
+        ...createPdf(),
+        mimeType: reportedType,
       });
-      expect(await readFirstPixel(content)).toBeLessThan(32);
+
+      expect(mimeType).toBe('application/pdf');
     },
   );
-
-  it('loses its location metadata', async () => {
-    const fixture = await encodeJpeg(
-      createImage(64, 32, 'grey').withExif({
-        IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '25/1 12/1 0/1' },
-      }),
-    );
-
-    const { content } = await uploadFixture(fixture);
-
-    expect(await sharp(fixture.buffer).metadata()).toHaveProperty('exif');
-    expect(await sharp(content).metadata()).not.toHaveProperty('exif');
-  });
-
-  it('is not enlarged', async () => {
-    const { content } = await uploadFixture(
-      await createJpeg({ width: 640, height: 480 }),
-    );
-
-    expect(await sharp(content).metadata()).toMatchObject({
-      width: 640,
-      height: 480,
-    });
-  });
-
-  it('with transparency arrives as a JPEG on white', async () => {
-    const buffer = await createImage(64, 32, 'transparent').png().toBuffer();
-
-    const { content, ...document } = await uploadFixture({
-      name: 'Sign.png',
-      mimeType: 'image/png',
-      buffer,
-    });
-
-    expect(document).toMatchObject({
-      fileName: 'Sign.jpg',
-      mimeType: 'image/jpeg',
-    });
-    expect(await readFirstPixel(content)).toBeGreaterThan(250);
-  });
 });
 
 it('shares one refresh between a query, an upload and a download that all get 401', async () => {
-  const { phone, session, testCase, user } = await createSignedInPhone({
+  const { phone, testCase, user } = await createSyncedPhone({
     documentCategories: ['Trade licence'],
   });
   await crm.expireAccessTokens(user.id);
   const hold = phone.network.holdRequest('POST /auth/refresh');
 
   const results = Promise.all([
-    session.api.getCase(testCase.id),
-    session.downloader.saveDocument(testCase.documents[0]),
+    getSession(phone).api.getCase(testCase.id),
+    getSession(phone).downloader.saveDocument(testCase.documents[0]),
   ]);
   await queueUploads(phone, testCase, [createPdf()]);
   await waitUntil(
@@ -249,7 +132,7 @@ it('shares one refresh between a query, an upload and a download that all get 40
 });
 
 it('delivers 120 queued photos intact through disconnects and token expiry', async () => {
-  const { phone, session, testCase, user } = await createSignedInPhone();
+  const { phone, testCase, user } = await createSyncedPhone();
   phone.setAirplaneMode(true);
   await queueUploads(
     phone,
@@ -259,7 +142,7 @@ it('delivers 120 queued photos intact through disconnects and token expiry', asy
     ),
   );
   const expectedContents = new Map(
-    listOutboxItems(session).map(({ id, localFilePath }) => [
+    listOutboxItems(phone).map(({ id, localFilePath }) => [
       id,
       readFileSync(fileURLToPath(phone.files.getUri(localFilePath))),
     ]),
@@ -267,7 +150,7 @@ it('delivers 120 queued photos intact through disconnects and token expiry', asy
 
   for (const remainingCount of [100, 80, 60, 40, 20]) {
     phone.setAirplaneMode(false);
-    await waitUntil(() => listOutboxItems(session).length <= remainingCount);
+    await waitUntil(() => listOutboxItems(phone).length <= remainingCount);
     phone.setAirplaneMode(true);
     await crm.expireAccessTokens(user.id);
   }

@@ -42,6 +42,20 @@ test('Documents offline, with a pending slot', async ({ openPhone }) => {
   await captureScreen(phone, 'documents/offline-pending');
 });
 
+test('Documents with photos that were not submitted', async ({ openPhone }) => {
+  const phone = await openPhone({ login: 'officer' });
+  await pressInOrder(
+    phone,
+    /TL-2026-04902/,
+    'Take photo',
+    'Shutter',
+    'Shutter',
+  );
+  await pressInOrder(phone, 'Close camera', /^Documents/);
+
+  await captureScreen(phone, 'documents/drafts');
+});
+
 test('Documents of a case without files', async ({ crm, openPhone }) => {
   const { phone } = await openSiteVisit(
     { crm, openPhone },

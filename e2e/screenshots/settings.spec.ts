@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { test } from '../support/browser/test';
 import { createPdf } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
@@ -16,6 +17,19 @@ test('Settings with nothing to send', async ({ crm, openPhone }) => {
 
   await phone.press(/^Appearance/);
   await captureScreen(phone, 'settings/appearance');
+});
+
+test('Settings before its choices have loaded', async ({ openPhone }) => {
+  const phone = await openPhone({ login: 'officer' });
+  const heldRoute = new Promise<Route>(resolve =>
+    phone.page.route('**/notification-prefs', resolve),
+  );
+  await phone.press('Settings');
+  await captureScreen(phone, 'settings/loading');
+
+  await (await heldRoute).abort();
+  await phone.page.getByText('Couldn’t load your choices.').waitFor();
+  await captureScreen(phone, 'settings/error');
 });
 
 test('Settings offline', async ({ openPhone }) => {

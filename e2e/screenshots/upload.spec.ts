@@ -55,7 +55,10 @@ test('Upload preview of photos', async ({ crm, openPhone }) => {
   await pressInOrder(phone, ...TAKE_THREE_PHOTOS, 'Edit Site photo 3.jpg');
   await captureScreen(phone, 'upload/rename');
 
-  await phone.press('Save name');
+  await phone.press('Remove file');
+  await captureScreen(phone, 'upload/remove');
+
+  await pressInOrder(phone, 'Keep file', 'Save name');
   await captureScreen(phone, 'upload/preview');
 
   await phone.press('Remove all');
@@ -94,7 +97,10 @@ test('Upload that failed', async ({ crm, openPhone }) => {
     target: 'commit',
   });
   await phone.press('Upload 1 file');
-  await phone.page.getByLabel('Retry upload of Site photo 1.jpg').waitFor();
+  await phone.page
+    .getByLabel('Retry upload of Site photo 1.jpg')
+    .scrollIntoViewIfNeeded();
+  await phone.page.getByText(/wasn’t accepted/).waitFor({ state: 'hidden' });
 
   await captureScreen(phone, 'upload/failed');
 });

@@ -9,6 +9,7 @@ import {
 import type { Case } from '../../src/types/api';
 import type { Fixture } from './fixtures';
 import type { TestPhone } from './phone/createTestPhone';
+import { getSession } from './phone/runtimeAccess';
 
 export const UPLOAD_REQUEST = /^POST .*\/documents$/;
 export const DOWNLOAD_REQUEST = /^GET \/documents\/.*\/content$/;
@@ -20,7 +21,7 @@ export async function queueUploads(
   fixtures: Fixture[],
   category: string = 'Site photo',
 ): Promise<void> {
-  const session = phone.runtime.session.getUserSession()!;
+  const session = getSession(phone);
   for (const { name, mimeType, buffer } of fixtures) {
     session.importer.importFile(
       { caseId: target.id, category },
@@ -45,9 +46,10 @@ export async function fetchDocumentContent(
   documentId: string,
 ): Promise<Buffer> {
   const localFilePath = randomUUID();
-  await phone.runtime.session
-    .getUserSession()!
-    .api.downloadDocument(documentId, { localFilePath, onProgress() {} });
+  await getSession(phone).api.downloadDocument(documentId, {
+    localFilePath,
+    onProgress() {},
+  });
   const content = readFileSync(
     fileURLToPath(phone.files.getUri(localFilePath)),
   );

@@ -15,8 +15,9 @@ export type StackParamList = {
   CaseDetail: { caseId: string };
   AddNote: { caseId: string };
   Documents: { caseId: string };
-  Upload: { caseId: string; category?: string };
-  Camera: { caseId: string; category?: string };
+  /** A null `category` selects the uncategorized files. Without one, the screen chooses. */
+  Upload: { caseId: string; category?: string | null };
+  Camera: { caseId: string; category?: string | null };
   FilteredCases: { title: string; filter: CaseListParams };
   Diagnostics: undefined;
 };

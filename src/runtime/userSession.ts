@@ -79,18 +79,19 @@ export function createUserSession(
     }),
   };
   const outbox = createOutbox(context);
-  const drafts = createDrafts(context, outbox);
+  const importer = createFileImporter(context);
 
   return {
     ...context,
     outbox,
-    drafts,
-    importer: createFileImporter(context, drafts),
+    drafts: createDrafts(context, outbox),
+    importer,
     downloader: createDownloader(context),
     startSync() {
       // In this order, a reconnect requeues failed items before the next item is chosen.
       startSyncTriggers(context, outbox);
       outbox.startSending();
+      importer.resumeImports();
     },
     close() {
       controller.abort();

@@ -57,7 +57,14 @@ export function createStore(
     // One value, so that the session, outbox and drafts on disk always agree.
     key: 'root',
     version: STATE_VERSION,
-    whitelist: ['clock', 'drafts', 'outbox', 'preferences', 'session'],
+    whitelist: [
+      'clock',
+      'drafts',
+      'imports',
+      'outbox',
+      'preferences',
+      'session',
+    ],
     storage: stateStorage,
     // redux-persist overwrites the stored state if its own read fails or times
     // out, so it only receives the result of a read that has already succeeded.

@@ -1,5 +1,7 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { signedIn, signedOut } from './sessionSlice';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PickedFile } from '../services/media';
+import { draftSaved } from './draftsSlice';
+import { signedOut } from './sessionSlice';
 
 /** With `not_persisted` the draft exists, but only in memory. Every other failure leaves no draft. */
 export type ImportFailure =
@@ -11,26 +13,28 @@ export type ImportFailure =
   | 'unreadable'
   | 'unsupported_type';
 
-/** A picked or captured file that is not a stored draft yet. */
+/** A picked or captured file that is not a draft yet. */
 export interface FileImport {
-  /** Becomes the id of the draft. */
+  /** Becomes the id of the draft, which then replaces the import. */
   id: string;
+  userId: string;
   caseId: string;
   category: string | null;
-  /** Null if the source gives none, as the camera does. */
-  fileName: string | null;
+  /** Null until the camera has written its photo. */
+  source: PickedFile | null;
   capturedAt: string;
   /** Null while the import is queued or running. */
   failure: ImportFailure | null;
 }
 
+/** `items` holds every user's imports, in creation order. */
 const initialState: { items: FileImport[] } = { items: [] };
 
 export const importsSlice = createSlice({
   name: 'imports',
   initialState,
   reducers: {
-    importQueued(state, action: PayloadAction<FileImport>) {
+    importAdded(state, action: PayloadAction<FileImport>) {
       state.items.push(action.payload);
     },
     importUpdated(
@@ -42,9 +46,6 @@ export const importsSlice = createSlice({
         Object.assign(item, action.payload);
       }
     },
-    importCompleted(state, action: PayloadAction<string>) {
-      state.items = state.items.filter(item => item.id !== action.payload);
-    },
     importFailuresDismissed(state, action: PayloadAction<{ caseId: string }>) {
       state.items = state.items.filter(
         item => !item.failure || item.caseId !== action.payload.caseId,
@@ -52,12 +53,21 @@ export const importsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(signedIn, signedOut), () => initialState),
+    builder
+      .addCase(draftSaved, (state, action) => {
+        const index = state.items.findIndex(
+          ({ id }) => id === action.payload.id,
+        );
+        if (index !== -1) {
+          state.items.splice(index, 1);
+        }
+      })
+      .addCase(signedOut, (state, action) => {
+        state.items = state.items.filter(
+          item => item.userId !== action.payload.userId,
+        );
+      }),
 });
 
-export const {
-  importCompleted,
-  importFailuresDismissed,
-  importQueued,
-  importUpdated,
-} = importsSlice.actions;
+export const { importAdded, importFailuresDismissed, importUpdated } =
+  importsSlice.actions;

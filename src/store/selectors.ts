@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Draft } from '../types/drafts';
 import type { OutboxItem } from '../types/outbox';
 import type { RootState } from './createStore';
+import type { FileImport } from './importsSlice';
 
 function selectUserId(state: RootState): string | undefined {
   return state.session.profile?.id;
@@ -38,4 +39,9 @@ export const selectDrafts = createSelector(
     drafts.filter(
       draft => draft.userId === userId && !savingItemIds.includes(draft.id),
     ),
+);
+
+export const selectImports = createSelector(
+  [(state: RootState) => state.imports.items, selectUserId],
+  (items, userId): FileImport[] => items.filter(item => item.userId === userId),
 );

@@ -36,7 +36,7 @@ body {
   }
 }
 
-body:has(.viewfinder img, .home-screen) .system-ui {
+body:has([aria-label='Close camera'], .home-screen) .system-ui {
   color: white;
 }
 

@@ -14,8 +14,6 @@ function listDays(month: Moment): Moment[] {
 
 export const CalendarDatePicker = ({
   value,
-  minimumDate,
-  maximumDate,
   onSelect,
 }: DatePickerProps): ReactElement => {
   const [month, setMonth] = useState(() => moment(value));
@@ -44,9 +42,6 @@ export const CalendarDatePicker = ({
           style={{ gridColumn: day.isoWeekday() }}
           aria-label={day.format('D MMMM YYYY')}
           aria-pressed={day.isSame(value, 'day')}
-          disabled={
-            !day.isBetween(minimumDate ?? day, maximumDate ?? day, 'day', '[]')
-          }
           onClick={() => onSelect(day.toDate())}
         >
           {day.date()}

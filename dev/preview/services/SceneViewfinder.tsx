@@ -15,10 +15,16 @@ export const SceneViewfinder = ({
 }: ViewfinderProps): ReactElement => {
   const hasCamera = useObservable(window.previewDevice.hasCamera);
   const [sceneUri, setSceneUri] = useState<string>();
-  useImperativeHandle(ref, () => ({ capturePhoto: renderCameraScene }), []);
+  const [photoIndex, setPhotoIndex] = useState(0);
+  useImperativeHandle(ref, () => ({
+    capturePhoto() {
+      setPhotoIndex(photoIndex + 1);
+      return renderCameraScene(photoIndex);
+    },
+  }));
   useEffect(() => {
-    renderCameraScene().then(setSceneUri);
-  }, []);
+    renderCameraScene(photoIndex).then(setSceneUri);
+  }, [photoIndex]);
   useEffect(() => {
     if (!hasCamera) {
       onError(new Error('The device has no camera'));

@@ -8,6 +8,14 @@ const SCENE_HEIGHT = 400;
 const PIXELS_PER_UNIT = 8;
 const GROUND_Y = 330;
 
+/** The front, the entrance, the upper floors and the garden side. `x` and `y` locate the top left corner. */
+const CROPS = [
+  { x: 0, y: 0, zoom: 1 },
+  { x: 75, y: 160, zoom: 2 },
+  { x: 25, y: 40, zoom: 1.8 },
+  { x: 125, y: 140, zoom: 1.75 },
+];
+
 function fillRectangle(
   context: Context,
   fill: string | CanvasGradient,
@@ -49,7 +57,7 @@ function drawHotel(context: Context): void {
   context.fillStyle = '#f7e3b0';
   context.font = '600 10px serif';
   context.textAlign = 'center';
-  context.fillText('HARBOURVIEW', SCENE_WIDTH / 2, 268);
+  context.fillText('RECEPTION', SCENE_WIDTH / 2, 268);
 }
 
 function drawTree(context: Context, x: number): void {
@@ -60,14 +68,16 @@ function drawTree(context: Context, x: number): void {
   context.fill();
 }
 
-/** Draws a hotel front and returns it as a temporary JPEG file. */
-export async function renderCameraScene(): Promise<string> {
+/** Returns a temporary JPEG file of a hotel, cropped differently for each `photoIndex`. */
+export async function renderCameraScene(photoIndex: number): Promise<string> {
+  const { x, y, zoom } = CROPS[photoIndex % CROPS.length]!;
   const size = {
     width: SCENE_WIDTH * PIXELS_PER_UNIT,
     height: SCENE_HEIGHT * PIXELS_PER_UNIT,
   };
   const jpeg = await encodeJpeg(size, 0.92, context => {
-    context.scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);
+    context.scale(PIXELS_PER_UNIT * zoom, PIXELS_PER_UNIT * zoom);
+    context.translate(-x, -y);
     drawBackground(context);
     drawHotel(context);
     drawTree(context, 30);

@@ -77,6 +77,6 @@ export async function createPreviewServices(
       ),
     ),
     tokenStorage: createTokenStorage(device),
-    transfers: createXhrTransfers(files),
+    transfers: createXhrTransfers(device, files),
   };
 }

@@ -4,6 +4,7 @@ import type {
   RawResponse,
   TransferProgress,
 } from '../../../src/services/transfers';
+import type { PreviewDevice } from './device';
 import type { BlobFileStore } from './files';
 
 function toProgress({
@@ -20,11 +21,19 @@ function toRawResponse(
   return { status, headers: { ...headers } as RawResponse['headers'], body };
 }
 
-export function createXhrTransfers(files: BlobFileStore): FileTransfers {
+export function createXhrTransfers(
+  { isAirplaneMode }: PreviewDevice,
+  files: BlobFileStore,
+): FileTransfers {
   const client = axios.create({
     adapter: 'xhr',
     responseType: 'blob',
     validateStatus: null,
+  });
+  let connection = new AbortController();
+  isAirplaneMode.subscribe(() => {
+    connection.abort();
+    connection = new AbortController();
   });
 
   return {
@@ -36,7 +45,7 @@ export function createXhrTransfers(files: BlobFileStore): FileTransfers {
       form.append('file', files.readBlob(path));
       const response = await client.post<Blob>(url, form, {
         headers,
-        signal,
+        signal: AbortSignal.any([signal, connection.signal]),
         onUploadProgress: event => onProgress(toProgress(event)),
       });
       return toRawResponse(response, await response.data.text());
@@ -44,7 +53,7 @@ export function createXhrTransfers(files: BlobFileStore): FileTransfers {
     async downloadFile({ url, headers, path, signal, onProgress }) {
       const response = await client.get<Blob>(url, {
         headers,
-        signal,
+        signal: AbortSignal.any([signal, connection.signal]),
         onDownloadProgress: event => onProgress(toProgress(event)),
       });
       if (response.status !== 200) {

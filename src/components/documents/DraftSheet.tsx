@@ -1,21 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { z } from 'zod/v3';
 import { useTheme } from '../../context/ThemeContext';
 import { useUserSession } from '../../context/UserSessionContext';
-import { useShowToast } from '../../hooks/storeHooks';
 import { getExtension, getStem, isImage } from '../../sync/files/fileNames';
 import { layout, radius } from '../../theme';
 import type { UploadDraft } from '../../types/drafts';
 import { formatByteSize } from '../../utils/formatNumber';
-import { BottomSheet, Button, TextField, useRunAfterSheet } from '../ui';
+import { BottomSheet, Button, ConfirmRemovalSheet, TextField } from '../ui';
 import { getDraftFile } from './caseFiles';
 import { createFileNameSchema } from './fileNameSchema';
 import { formatFileType, joinDetails } from './fileText';
-import { useFileRemoval } from './useFileRemoval';
+import { useFileSharing } from './useFileSharing';
 
 interface DraftSheetProps {
   draft: UploadDraft;
@@ -34,9 +34,10 @@ export const DraftSheet = ({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { drafts, reportError, services } = useUserSession();
-  const { removeDraft } = useFileRemoval();
-  const runAfterSheet = useRunAfterSheet();
-  const showToast = useShowToast();
+  const isFocused = useIsFocused();
+  const shareFile = useFileSharing();
+  const [step, setStep] = useState<'edit' | 'confirmRemoval'>('edit');
+  const visibleStep = isVisible && isFocused ? step : null;
   const { control, formState, handleSubmit, setError } = useForm({
     mode: 'onChange',
     defaultValues: { fileName: getStem(draft.fileName) },
@@ -58,59 +59,25 @@ export const DraftSheet = ({
     }
   });
 
-  function shareFile(): void {
-    onClose();
-    runAfterSheet(() =>
-      services.files.shareFile(getDraftFile(draft)).catch(() =>
-        showToast({
-          messageKey: 'documents.draft.shareError',
-          tone: 'error',
-        }),
-      ),
-    );
-  }
-
-  function removeFile(): void {
-    onClose();
-    removeDraft(draft);
-  }
-
   return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={t('documents.draft.title')}
-      subtitle={joinDetails(
-        formatFileType(draft.mimeType),
-        formatByteSize(draft.sizeBytes),
-      )}
-      hasUnsavedText={formState.isDirty}
-      isBusy={formState.isSubmitting}
-      onClose={onClose}
-      footer={
-        <>
-          <TextField
-            selectTextOnFocus
-            label={t('documents.draft.name')}
-            enterKeyHint="done"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => saveName()}
-          />
-          {isShareable && (
-            <Button
-              variant="soft"
-              icon="share-outline"
-              label={t('documents.draft.share')}
-              onPress={shareFile}
-            />
-          )}
+    <>
+      <BottomSheet
+        isVisible={visibleStep === 'edit'}
+        title={t('documents.draft.title')}
+        subtitle={joinDetails(
+          formatFileType(draft.mimeType),
+          formatByteSize(draft.sizeBytes),
+        )}
+        hasUnsavedText={formState.isDirty}
+        isBusy={formState.isSubmitting}
+        onClose={onClose}
+        footer={
           <View style={styles.buttons}>
             <Button
               variant="danger"
               label={t('documents.draft.remove')}
               style={styles.button}
-              onPress={removeFile}
+              onPress={() => setStep('confirmRemoval')}
             />
             <Button
               label={t('documents.draft.save')}
@@ -118,23 +85,57 @@ export const DraftSheet = ({
               onPress={saveName}
             />
           </View>
-        </>
-      }
-    >
-      {isImage(draft) && (
-        <Image
-          alt={draft.fileName}
-          resizeMode="contain"
-          source={{ uri: services.files.getUri(draft.localFilePath) }}
-          style={[styles.photo, { backgroundColor: colors.surfaceMuted }]}
+        }
+      >
+        {isImage(draft) && (
+          <Image
+            alt={draft.fileName}
+            resizeMode="contain"
+            source={{ uri: services.files.getUri(draft.localFilePath) }}
+            style={[styles.photo, { backgroundColor: colors.surfaceMuted }]}
+          />
+        )}
+        {isShareable && (
+          <Button
+            variant="soft"
+            icon="share-outline"
+            label={t('documents.share')}
+            onPress={() => {
+              onClose();
+              shareFile(getDraftFile(draft));
+            }}
+          />
+        )}
+        <TextField
+          selectTextOnFocus
+          label={t('documents.draft.name')}
+          enterKeyHint="done"
+          value={field.value}
+          error={fieldState.error?.message}
+          onChangeText={field.onChange}
+          onSubmitEditing={() => saveName()}
         />
-      )}
-    </BottomSheet>
+      </BottomSheet>
+      <ConfirmRemovalSheet
+        isVisible={visibleStep === 'confirmRemoval'}
+        title={t('documents.draft.removeTitle')}
+        message={t('documents.draft.removeMessage', {
+          fileName: draft.fileName,
+        })}
+        keepLabel={t('documents.draft.keep')}
+        removeLabel={t('documents.draft.confirmRemoval')}
+        onRemove={() => {
+          onClose();
+          drafts.deleteDraft(draft);
+        }}
+        onClose={() => setStep('edit')}
+      />
+    </>
   );
 };
 
 const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.card },
-  buttons: { flexDirection: 'row', gap: layout.cardGap },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: layout.cardGap },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -31,7 +31,7 @@ function useTileStyle(size: ThumbnailSize): ImageStyle {
 
 interface FileThumbnailProps {
   /** `path` is null if the file is not on the phone. */
-  file: { id: string; mimeType: string; path: RelativePath | null };
+  file: { mimeType: string; path: RelativePath | null };
   size: ThumbnailSize;
 }
 
@@ -39,16 +39,16 @@ export const FileThumbnail = ({
   file,
   size,
 }: FileThumbnailProps): ReactElement => {
-  const { id, path } = file;
+  const { path } = file;
   const session = useUserSession();
   const tileStyle = useTileStyle(size);
   const { data: uri, isLoading } = useQuery({
-    queryKey: ['thumbnail', id, path],
+    queryKey: ['thumbnail', path],
     meta: MEMORY_ONLY,
     enabled: isImage(file) && path !== null,
     placeholderData: previousUri => previousUri,
     // An acknowledgement can move the file while it is read; its new path starts a new query.
-    queryFn: () => path && loadThumbnail(session, id, path).catch(() => null),
+    queryFn: () => path && loadThumbnail(session, path).catch(() => null),
   });
 
   if (uri) {

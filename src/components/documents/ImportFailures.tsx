@@ -7,6 +7,7 @@ import {
   importFailuresDismissed,
   type FileImport,
 } from '../../store/importsSlice';
+import { selectImports } from '../../store/selectors';
 import { formatList } from '../../utils/formatList';
 import { Callout } from '../ui';
 
@@ -15,7 +16,9 @@ const MAX_LISTED_NAMES = 5;
 function formatFileNames(imports: FileImport[], t: TFunction): string {
   const names = [
     ...new Set(
-      imports.map(({ fileName }) => fileName ?? t('documents.import.unnamed')),
+      imports.map(
+        ({ source }) => source?.fileName ?? t('documents.import.unnamed'),
+      ),
     ),
   ];
   return names.length > MAX_LISTED_NAMES
@@ -36,7 +39,7 @@ export const ImportFailures = ({
 }: ImportFailuresProps): ReactElement[] => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const imports = useAppSelector(state => state.imports.items).filter(
+  const imports = useAppSelector(selectImports).filter(
     item => item.caseId === caseId,
   );
   const failures = [...new Set(imports.flatMap(item => item.failure ?? []))];

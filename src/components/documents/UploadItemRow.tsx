@@ -13,6 +13,7 @@ import { Button, Icon, ListRow, ProgressBar, Text } from '../ui';
 import { getItemFile, type UploadItem } from './caseFiles';
 import { formatFileName, formatTransferredSize, joinDetails } from './fileText';
 import { FileThumbnail } from './FileThumbnail';
+import { RowButton } from './RowButton';
 import type { ItemRequest } from './UploadItemSheets';
 
 /** A fraction, because `totalBytes` can include the multipart framing. */
@@ -54,17 +55,11 @@ export const UploadItemRow = memo(
     );
     const reason = hasFailed ? describeSendStatus(item, status, t) : null;
 
-    const cancelButton = (
-      <Button
-        variant="soft"
-        size="small"
-        tone={isRetryable ? 'neutral' : 'primary'}
-        label={t('common.cancel')}
-        aria-label={t('documents.item.cancel', { fileName })}
-        style={isRetryable && styles.wideButton}
-        onPress={() => onRequest({ action: 'cancel', item })}
-      />
-    );
+    const cancelAction = {
+      label: t('common.cancel'),
+      'aria-label': t('documents.item.cancel', { fileName }),
+      onPress: () => onRequest({ action: 'cancel', item }),
+    };
 
     return (
       <>
@@ -83,7 +78,9 @@ export const UploadItemRow = memo(
           trailing={
             hasFailed && <Icon name="alert-circle" size={22} color="danger" />
           }
-          action={!isRetryable && cancelButton}
+          action={
+            !isRetryable && <RowButton compactIcon="close" {...cancelAction} />
+          }
           onPress={() => onRequest({ action: 'inspect', item })}
         >
           {reason && (
@@ -110,7 +107,13 @@ export const UploadItemRow = memo(
               style={styles.wideButton}
               onPress={() => outbox.retryItems([item.id])}
             />
-            {cancelButton}
+            <Button
+              variant="soft"
+              size="small"
+              tone="neutral"
+              style={styles.wideButton}
+              {...cancelAction}
+            />
           </View>
         )}
       </>

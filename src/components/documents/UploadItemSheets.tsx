@@ -1,11 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUserSession } from '../../context/UserSessionContext';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectOutboxItems } from '../../store/selectors';
 import { OutboxItemSheet } from '../outbox/OutboxItemSheet';
+import { ConfirmRemovalSheet } from '../ui';
 import type { UploadItem } from './caseFiles';
-import { ConfirmRemovalSheet } from './ConfirmRemovalSheet';
-import { useFileRemoval } from './useFileRemoval';
 
 export interface ItemRequest {
   action: 'inspect' | 'cancel';
@@ -25,7 +26,9 @@ export const UploadItemSheets = ({
   onClose,
 }: UploadItemSheetsProps): ReactElement => {
   const { t } = useTranslation();
-  const { cancelUpload } = useFileRemoval();
+  const { outbox } = useUserSession();
+  const isFocused = useIsFocused();
+  const visibleAction = isVisible && isFocused ? action : null;
   const isUnsent = useAppSelector(state =>
     selectOutboxItems(state).some(({ id }) => id === item.id),
   );
@@ -34,11 +37,11 @@ export const UploadItemSheets = ({
     <>
       <OutboxItemSheet
         itemId={item.id}
-        isVisible={isVisible && action === 'inspect'}
+        isVisible={visibleAction === 'inspect'}
         onClose={onClose}
       />
       <ConfirmRemovalSheet
-        isVisible={isVisible && isUnsent && action === 'cancel'}
+        isVisible={isUnsent && visibleAction === 'cancel'}
         title={t('documents.item.cancelTitle')}
         message={t(
           item.mayBeSaved || item.state === 'sending'
@@ -48,7 +51,7 @@ export const UploadItemSheets = ({
         )}
         keepLabel={t('documents.item.keep')}
         removeLabel={t('documents.item.confirmCancel')}
-        onRemove={() => cancelUpload(item.id)}
+        onRemove={() => outbox.discardItem(item.id)}
         onClose={onClose}
       />
     </>

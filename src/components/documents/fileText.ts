@@ -1,7 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { Stage } from '../../types/api';
 import { formatByteSize } from '../../utils/formatNumber';
-import { getTextDirectionStyle } from '../../utils/textDirection';
+import {
+  getTextDirectionStyle,
+  isolateDirection,
+} from '../../utils/textDirection';
 
 const MAX_UNBROKEN_LENGTH = 18;
 const NAME_HEAD_LENGTH = 26;
@@ -25,6 +28,7 @@ export function joinDetails(...parts: string[]): string {
     .map(part =>
       part.length > MAX_UNBROKEN_LENGTH ? part : part.replace(/ /g, '\u00a0'),
     )
+    .map(isolateDirection)
     .join('\u00a0· ');
 }
 

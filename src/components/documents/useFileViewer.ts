@@ -1,16 +1,16 @@
+import { useCallback } from 'react';
 import { useServices } from '../../context/RuntimeContext';
 import { useShowToast } from '../../hooks/storeHooks';
 import type { NamedFile } from '../../services/files';
-import { useCallback } from 'react';
 
 export function useFileViewer(): (file: NamedFile) => Promise<void> {
   const { files } = useServices();
   const showToast = useShowToast();
 
   return useCallback(
-    ({ path, fileName, mimeType }) =>
+    file =>
       files
-        .openInViewer({ path, fileName, mimeType })
+        .openInViewer(file)
         .catch(() =>
           showToast({ messageKey: 'documents.viewerError', tone: 'error' }),
         ),

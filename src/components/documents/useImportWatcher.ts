@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useShowToast } from '../../hooks/storeHooks';
+import { IMPORT_FAILURE_TOAST } from '../../sync/files/fileImporter';
 
 const SCREENS_WITH_FAILURES: unknown[] = ['Camera', 'Upload'];
 
@@ -14,10 +15,7 @@ export function useImportWatcher(): (
     const isImported = await result;
     const screenName = navigation.getState()?.routes.at(-1)?.name;
     if (!isImported && !SCREENS_WITH_FAILURES.includes(screenName)) {
-      showToast({
-        messageKey: 'documents.import.failedElsewhere',
-        tone: 'error',
-      });
+      showToast(IMPORT_FAILURE_TOAST);
     }
   };
 }

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUserSession } from '../../context/UserSessionContext';
-import { useShowToast } from '../../hooks/storeHooks';
 import { layout } from '../../theme';
 import type { OutboxItem } from '../../types/outbox';
-import { CopyButton } from '../cases/detail/CopyButton';
-import type { UploadItem } from '../documents/caseFiles';
-import { Button, useRunAfterSheet } from '../ui';
+import { getItemFile } from '../documents/caseFiles';
+import { useFileSharing } from '../documents/useFileSharing';
+import { Button, CopyButton } from '../ui';
 import { getTypedText } from './itemText';
 import { canRetry, type SendStatus } from './sendStatus';
 
@@ -25,22 +24,9 @@ export const ItemActions = ({
   onClose,
 }: ItemActionsProps): ReactElement => {
   const { t } = useTranslation();
-  const { outbox, services } = useUserSession();
-  const runAfterSheet = useRunAfterSheet();
-  const showToast = useShowToast();
+  const { outbox } = useUserSession();
+  const shareFile = useFileSharing();
   const text = getTypedText(item);
-
-  const shareFile = ({ localFilePath, payload }: UploadItem): void => {
-    const { fileName, mimeType } = payload;
-    onClose();
-    runAfterSheet(() =>
-      services.files
-        .shareFile({ path: localFilePath, fileName, mimeType })
-        .catch(() =>
-          showToast({ messageKey: 'outbox.shareError', tone: 'error' }),
-        ),
-    );
-  };
 
   return (
     <>
@@ -66,9 +52,12 @@ export const ItemActions = ({
           <Button
             variant="soft"
             icon="share-outline"
-            label={t('outbox.share')}
+            label={t('documents.share')}
             style={styles.button}
-            onPress={() => shareFile(item)}
+            onPress={() => {
+              onClose();
+              shareFile(getItemFile(item));
+            }}
           />
         )}
         <Button

@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../context/UserSessionContext';
 import type { OutboxItem } from '../../types/outbox';
-import { Button, IconTile, ListRow, Text } from '../ui';
+import { RowButton } from '../documents/RowButton';
+import { IconTile, ListRow, Text } from '../ui';
 import { formatItemTitle } from './itemText';
 import { canRetry, SEND_STATUS_APPEARANCE } from './sendStatus';
 import { useSendStatus } from './useSendStatus';
@@ -30,9 +31,8 @@ export const OutboxRow = memo(
         onPress={() => onPress(item.id)}
         action={
           canRetry(status) && (
-            <Button
-              variant="soft"
-              size="small"
+            <RowButton
+              compactIcon="refresh"
               label={t('common.retry')}
               aria-label={t('settings.unsent.retryItem', { title })}
               onPress={() => outbox.retryItems([item.id])}

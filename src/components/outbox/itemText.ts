@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { isTransientCode } from '../../sync/outbox/itemRules';
 import type { OutboxErrorCode, OutboxItem } from '../../types/outbox';
 import { formatList } from '../../utils/formatList';
+import { formatFileName } from '../documents/fileText';
 import { canRetry, type SendStatus } from './sendStatus';
 
 const REASON_BY_ERROR_CODE = {
@@ -40,7 +41,7 @@ export function formatItemTitle(item: OutboxItem, t: TFunction): string {
     case 'note':
       return t('outbox.titles.note');
     case 'upload':
-      return item.payload.fileName;
+      return formatFileName(item.payload.fileName);
     case 'stage':
       return t('outbox.titles.stage', {
         stage: t(`common.stages.${item.payload.stage}`),

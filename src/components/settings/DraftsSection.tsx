@@ -24,7 +24,7 @@ export const DraftsSection = (): ReactElement | null => {
         {caseIds.map(caseId => (
           <ListRow
             key={caseId}
-            leading={<IconTile icon="create-outline" tone="neutral" />}
+            leading={<IconTile icon="create-outline" tone="warning" />}
             title={
               getCachedCase(queryClient, caseId)?.title ??
               t('settings.drafts.unknownCase')

@@ -28,4 +28,12 @@ describe('describeSignOutLoss', () => {
       'If you sign out now, 2 notes, 1 stage change and 1 draft will be deleted from this phone.',
     );
   });
+
+  it('counts a photo that was never submitted as a photo', () => {
+    const draft = { kind: 'upload', caseId: 'a', mimeType: 'image/jpeg' };
+
+    expect(describeSignOutLoss([], [draft], t)).toBe(
+      'If you sign out now, 1 photo will be deleted from this phone.',
+    );
+  });
 });

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
+import { isImage } from '../../sync/files/fileNames';
 import type { Draft } from '../../types/drafts';
 import type { OutboxItem } from '../../types/outbox';
+import { formatList } from '../../utils/formatList';
 
 const WORK_KINDS = [
   'note',
@@ -12,11 +14,10 @@ const WORK_KINDS = [
   'draft',
 ] as const;
 
-function getWorkKind(item: OutboxItem): (typeof WORK_KINDS)[number] {
-  if (item.kind !== 'upload') {
-    return item.kind;
-  }
-  return item.payload.mimeType.startsWith('image/') ? 'photo' : 'document';
+type WorkKind = (typeof WORK_KINDS)[number];
+
+function getFileKind(file: { mimeType: string }): WorkKind {
+  return isImage(file) ? 'photo' : 'document';
 }
 
 /** Names what signing out deletes, and the case if there is only one. */
@@ -25,19 +26,19 @@ export function describeSignOutLoss(
   drafts: Draft[],
   t: TFunction,
 ): string {
-  const itemKinds = items.map(getWorkKind);
+  const workKinds = [
+    ...items.map(item =>
+      item.kind === 'upload' ? getFileKind(item.payload) : item.kind,
+    ),
+    ...drafts.map(draft =>
+      draft.kind === 'upload' ? getFileKind(draft) : 'draft',
+    ),
+  ];
   const phrases = WORK_KINDS.flatMap(kind => {
-    const count =
-      kind === 'draft'
-        ? drafts.length
-        : itemKinds.filter(other => other === kind).length;
+    const count = workKinds.filter(workKind => workKind === kind).length;
     return count > 0 ? [t(`auth.signOut.work.${kind}`, { count })] : [];
   });
-  const last = phrases.pop() ?? '';
-  const work =
-    phrases.length > 0
-      ? t('auth.signOut.list', { others: phrases.join(', '), last })
-      : last;
+  const work = formatList(phrases, t);
 
   const [firstItem] = items;
   return firstItem &&

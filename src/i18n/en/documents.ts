@@ -2,6 +2,8 @@ export const documents = {
   required: 'Required',
   other: 'Other',
   transferred: '{{transferredSize}} of {{totalSize}}',
+  share: 'Share file',
+  shareError: 'Couldn’t share the file.',
   viewerError: 'No app on this phone can open this file.',
   slotStates: {
     missing: 'Missing',
@@ -93,9 +95,12 @@ export const documents = {
     name: 'File name',
     nameMissing: 'Enter a name.',
     save: 'Save name',
-    share: 'Share',
-    shareError: 'Couldn’t share this file.',
     remove: 'Remove file',
+    removeTitle: 'Remove this file?',
+    removeMessage:
+      '{{fileName}} hasn’t been uploaded. Placard’s copy will be deleted.',
+    confirmRemoval: 'Yes, remove',
+    keep: 'Keep file',
     removeAll: 'Remove all',
     removeAllTitle: 'Remove {{total, number}} files?',
     removeAllMessage:

@@ -59,8 +59,6 @@ export const outbox = {
   showBlocker: 'Show earlier change',
   caption: 'You · {{time}}',
   copy: 'Copy text',
-  share: 'Share file',
-  shareError: 'Couldn’t share the file.',
   discard: {
     titles: {
       note: 'Discard this note?',

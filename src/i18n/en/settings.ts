@@ -25,7 +25,7 @@ export const settings = {
       noteAdded: 'A note is added',
     },
     loadError: 'Couldn’t load your choices.',
-    offline: 'You can change these when you have signal.',
+    offline: 'Your choices appear when you have signal.',
     saveError: 'Couldn’t save that setting. Try again.',
     saveOffline: 'You’re offline. Change this when you have signal.',
   },
@@ -106,7 +106,8 @@ export const settings = {
     about: {
       title: 'About',
       version: 'Version',
-      device: 'Phone',
+      model: 'Phone',
+      operatingSystem: 'System',
       server: 'Server',
     },
     share: 'Share report',

@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { CameraProblemState } from '../../components/documents/camera/CameraProblemState';
 import { FlashButton } from '../../components/documents/camera/FlashButton';
 import { LiveView } from '../../components/documents/camera/LiveView';
@@ -12,7 +13,7 @@ import { findPhotoCategory } from '../../components/documents/caseFiles';
 import { ImportFailures } from '../../components/documents/ImportFailures';
 import { useUnsubmittedFiles } from '../../components/documents/useUnsubmittedFiles';
 import { IconButton, Screen, StackHeader } from '../../components/ui';
-import { ThemeProvider } from '../../context/ThemeContext';
+import { ThemeProvider, useTheme } from '../../context/ThemeContext';
 import { useCase } from '../../hooks/useCase';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStageRule } from '../../hooks/useStageRules';
@@ -29,10 +30,13 @@ export const CameraScreen = ({
   const { caseId } = route.params;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
+  const isFocused = useIsFocused();
+  const appTheme = useTheme();
   const caseView = useCase(caseId).data;
   const rule = useStageRule(caseView?.stage);
+  const { category: initialCategory = findPhotoCategory(rule) } = route.params;
   // Fixed when the screen opens, so that a stage change cannot split the photos between two batches.
-  const [category] = useState(route.params.category ?? findPhotoCategory(rule));
+  const [category] = useState(initialCategory);
   const [flashMode, setFlashMode] = useState<FlashMode>('off');
   const { status, reportFailure, resolveProblem } = useCameraStatus();
   const shutter = useShutter({ caseId, category });
@@ -45,12 +49,14 @@ export const CameraScreen = ({
     if (navigation.getState().routes.at(-2)?.name === 'Upload') {
       closeScreen();
     } else if (navigation.isFocused()) {
-      navigation.replace('Upload', { caseId, category: category ?? undefined });
+      navigation.replace('Upload', { caseId, category });
     }
   }
 
   return (
     <ThemeProvider appearance="dark">
+      {/* A notice can open a case above this screen, which stays mounted. */}
+      {!isFocused && !appTheme.isDark && <StatusBar barStyle="dark-content" />}
       <Screen>
         <StackHeader
           title={category ?? t('documents.camera.title')}

@@ -12,6 +12,7 @@ import {
 } from '../../components/ui';
 import { useIsOnline } from '../../hooks/storeHooks';
 import { useCase } from '../../hooks/useCase';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStageRule, useStageRules } from '../../hooks/useStageRules';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,6 +23,7 @@ export const DocumentsScreen = ({
 }: ScreenProps<'Documents'>): ReactElement => {
   const { caseId } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const now = useServerTime();
   const caseQuery = useCase(caseId);
@@ -30,15 +32,12 @@ export const DocumentsScreen = ({
   const rule = useStageRule(caseView?.stage);
 
   function openUpload(category?: string | null): void {
-    navigation.navigate('Upload', { caseId, category: category ?? undefined });
+    navigation.navigate('Upload', { caseId, category });
   }
 
   return (
     <Screen>
-      <StackHeader
-        title={t('documents.list.title')}
-        onBack={navigation.goBack}
-      />
+      <StackHeader title={t('documents.list.title')} onBack={closeScreen} />
       {caseView && !isOnline && (
         <OfflineBanner savedAt={caseQuery.updatedAt} now={now} />
       )}

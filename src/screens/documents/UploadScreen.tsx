@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentsFallback } from '../../components/documents/DocumentsFallback';
@@ -29,6 +30,7 @@ export const UploadScreen = ({
   const { caseId, category } = route.params;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
+  const isFocused = useIsFocused();
   const caseQuery = useCase(caseId);
   const caseView = caseQuery.data;
   const rulesQuery = useStageRules();
@@ -55,7 +57,7 @@ export const UploadScreen = ({
         tone="neutral"
         title={t('documents.upload.blocked.title')}
         message={blocker}
-        action={{ label: t('caseDetail.goBack'), onPress: closeScreen }}
+        action={{ label: t('common.goBack'), onPress: closeScreen }}
       />
     );
   }
@@ -107,7 +109,7 @@ export const UploadScreen = ({
             caseView={caseView}
             rule={rule}
             selectedCategory={batch.category}
-            isVisible={categorySheet.isVisible}
+            isVisible={categorySheet.isVisible && isFocused}
             onSelect={batch.changeCategory}
             onClose={categorySheet.close}
           />

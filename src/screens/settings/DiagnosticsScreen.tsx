@@ -17,14 +17,13 @@ import {
 } from '../../components/ui';
 import { useUserSession } from '../../context/UserSessionContext';
 import { useShowToast } from '../../hooks/storeHooks';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useServerTime } from '../../hooks/useServerTime';
-import type { ScreenProps } from '../../navigation/routes';
 import { refreshCache } from '../../sync/cache/refreshCache';
 
-export const DiagnosticsScreen = ({
-  navigation,
-}: ScreenProps<'Diagnostics'>): ReactElement => {
+export const DiagnosticsScreen = (): ReactElement => {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const session = useUserSession();
   const showToast = useShowToast();
   const now = useServerTime();
@@ -50,7 +49,7 @@ export const DiagnosticsScreen = ({
     <Screen>
       <StackHeader
         title={t('settings.diagnostics.title')}
-        onBack={navigation.goBack}
+        onBack={closeScreen}
       />
       <ScrollBody onRefresh={refreshDiagnostics}>
         <ReachabilityCard

@@ -39,3 +39,11 @@ export function getDocumentFilePath(
 ): RelativePath {
   return `${getDocumentDirectory(userId)}/${getStoredName(file)}`;
 }
+
+/** A file keeps its stored name from draft to document, and so keeps its thumbnail. */
+export function getThumbnailPath(
+  userId: string,
+  filePath: RelativePath,
+): RelativePath {
+  return `${getDocumentDirectory(userId)}/thumbnail-${filePath.split('/').at(-1)}`;
+}

@@ -28,16 +28,15 @@ export class RejectedFileError extends Error {
   }
 }
 
-/** Some document providers report no type, or only the generic one. */
+/** Some document providers report no type, a generic one or a nonstandard one, such as `image/jpg`. */
 function getAcceptedMimeType({ fileName, mimeType }: PickedFile): string {
-  const sourceType =
-    mimeType && mimeType !== 'application/octet-stream'
-      ? mimeType
-      : inferMimeType(fileName ?? '');
-  if (!sourceType || !ACCEPTED_MIME_TYPES.includes(sourceType)) {
+  const acceptedType =
+    ACCEPTED_MIME_TYPES.find(type => type === mimeType) ??
+    inferMimeType(fileName ?? '');
+  if (!acceptedType) {
     throw new RejectedFileError('unsupported_type');
   }
-  return sourceType;
+  return acceptedType;
 }
 
 /** Measures the stored file, because the size that a picker reports can be missing or wrong. */
@@ -57,28 +56,24 @@ async function moveIntoStore(
   return { localFilePath: path, mimeType: file.mimeType, sizeBytes };
 }
 
-/** Checks `file`, resizes it if it is an image, and stores it under `id`. No temporary file remains. */
+/** Checks `file`, resizes it if it is an image, and stores it under `id`. A PDF is moved; an image stays at `file.uri`. */
 export async function storePickedFile(
   context: SyncContext,
   id: string,
   file: PickedFile,
 ): Promise<StoredContent> {
   const { files, imageResizer } = context.services;
-  const temporaryUris = [file.uri];
+  const mimeType = getAcceptedMimeType(file);
+  if (mimeType === PDF_MIME_TYPE) {
+    return moveIntoStore(context, file.uri, { id, mimeType });
+  }
+  if (file.sizeBytes === 0) {
+    throw new RejectedFileError('empty');
+  }
+  const { uri } = await imageResizer.resizeImage(file.uri, RESIZE_OPTIONS);
   try {
-    const mimeType = getAcceptedMimeType(file);
-    if (mimeType === PDF_MIME_TYPE) {
-      return await moveIntoStore(context, file.uri, { id, mimeType });
-    }
-    if (file.sizeBytes === 0) {
-      throw new RejectedFileError('empty');
-    }
-    const { uri } = await imageResizer.resizeImage(file.uri, RESIZE_OPTIONS);
-    temporaryUris.push(uri);
     return await moveIntoStore(context, uri, { id, mimeType: JPEG_MIME_TYPE });
   } finally {
-    await Promise.allSettled(
-      temporaryUris.map(uri => files.deleteTemporaryFile(uri)),
-    );
+    await files.deleteTemporaryFile(uri).catch(context.reportError);
   }
 }

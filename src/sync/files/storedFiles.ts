@@ -7,6 +7,7 @@ import type { SyncContext } from '../syncContext';
 import {
   getDocumentDirectory,
   getDocumentFilePath,
+  getThumbnailPath,
   getUnsentDirectory,
 } from './filePaths';
 
@@ -25,15 +26,16 @@ export async function keepUploadedFile(
   await queryClient.invalidateQueries({ queryKey: queryKeys.storedDocuments });
 }
 
-/** Waits until the removal of a draft or item is on disk, then deletes its file, if it has one. */
+/** Waits until the removal of a draft or item is on disk, then deletes its file and thumbnail, if it has any. */
 export async function deleteUnsentFile(
-  { services, store, reportError }: SyncContext,
+  { services, store, userId, reportError }: SyncContext,
   path: RelativePath | null,
 ): Promise<void> {
   try {
     await store.flushState();
     if (path) {
       await services.files.deletePath(path);
+      await services.files.deletePath(getThumbnailPath(userId, path));
     }
   } catch (error) {
     reportError(error);
@@ -43,6 +45,7 @@ export async function deleteUnsentFile(
 /** Deletes the files older than the retention period, except those of drafts and outbox items. */
 export async function deleteExpiredFiles({
   services,
+  signal,
   store,
   userId,
   queryClient,
@@ -52,6 +55,10 @@ export async function deleteExpiredFiles({
     ...(await files.listFiles(getDocumentDirectory(userId))),
     ...(await files.listFiles(getUnsentDirectory(userId))),
   ];
+  if (signal.aborted) {
+    // The selectors below may now return another user's work.
+    return;
+  }
   const unsentWork = [
     ...selectOutboxItems(store.getState()),
     ...selectDrafts(store.getState()),

@@ -1,14 +1,9 @@
 import type { RelativePath } from '../../services/files';
 import type { ResizeOptions } from '../../services/media';
 import type { SyncContext } from '../syncContext';
-import { getDocumentDirectory } from './filePaths';
+import { getThumbnailPath } from './filePaths';
 
 const RESIZE_OPTIONS: ResizeOptions = { maxLongEdgePx: 256, jpegQuality: 0.7 };
-
-/** A draft, its outbox item and its document share one id, and so one thumbnail. */
-export function getThumbnailPath(userId: string, fileId: string): RelativePath {
-  return `${getDocumentDirectory(userId)}/${fileId}.thumbnail.jpg`;
-}
 
 /**
  * Returns the URI of a photo's thumbnail, creating it if it is missing. On iOS,
@@ -16,10 +11,9 @@ export function getThumbnailPath(userId: string, fileId: string): RelativePath {
  */
 export async function loadThumbnail(
   { services: { files, imageResizer }, signal, userId }: SyncContext,
-  fileId: string,
   sourcePath: RelativePath,
 ): Promise<string> {
-  const path = getThumbnailPath(userId, fileId);
+  const path = getThumbnailPath(userId, sourcePath);
   if (!(await files.hasFile(path))) {
     const { uri } = await imageResizer.resizeImage(
       files.getUri(sourcePath),

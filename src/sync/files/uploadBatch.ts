@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { UserSession } from '../../runtime/userSession';
 import type { RootState } from '../../store/createStore';
 import { importUpdated, type FileImport } from '../../store/importsSlice';
-import { selectDrafts } from '../../store/selectors';
+import { selectDrafts, selectImports } from '../../store/selectors';
 import type { UploadDraft } from '../../types/drafts';
 import type { CaseView } from '../../types/outbox';
 import { listCaseFileNames } from './caseFileNames';
@@ -18,19 +18,12 @@ export function isDraft(file: UnsubmittedFile): file is UploadDraft {
 
 /** Selects a case's upload drafts, followed by the imports that will become drafts. */
 export const selectUnsubmittedFiles = createSelector(
-  [
-    selectDrafts,
-    (state: RootState) => state.imports.items,
-    (_state: RootState, caseId: string) => caseId,
-  ],
-  (drafts, imports, caseId): UnsubmittedFile[] => {
-    // An import lasts until its draft is on disk, so both exist for a moment.
-    const draftIds = new Set(drafts.map(draft => draft.id));
-    return [
+  [selectDrafts, selectImports, (_state: RootState, caseId: string) => caseId],
+  (drafts, imports, caseId): UnsubmittedFile[] =>
+    [
       ...drafts.filter(draft => draft.kind === 'upload'),
-      ...imports.filter(({ id, failure }) => !failure && !draftIds.has(id)),
-    ].filter(file => file.caseId === caseId);
-  },
+      ...imports.filter(item => !item.failure),
+    ].filter(file => file.caseId === caseId),
 );
 
 /** Moves a batch to `category`. Names that were derived from the previous category follow it. */

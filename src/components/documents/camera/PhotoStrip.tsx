@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { isDraft, type UnsubmittedFile } from '../../../sync/files/uploadBatch';
 import { layout, spacing } from '../../../theme';
 import type { UploadDraft } from '../../../types/drafts';
@@ -15,6 +16,7 @@ interface PhotoStripProps {
 
 export const PhotoStrip = ({ photos }: PhotoStripProps): ReactElement => {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<UnsubmittedFile>>(null);
   const draftSheet = useSheet<UploadDraft>();
 
@@ -28,7 +30,10 @@ export const PhotoStrip = ({ photos }: PhotoStripProps): ReactElement => {
         style={styles.strip}
         contentContainerStyle={styles.content}
         onContentSizeChange={width =>
-          listRef.current?.scrollToOffset({ offset: width })
+          listRef.current?.scrollToOffset({
+            offset: width,
+            animated: !isMotionReduced,
+          })
         }
         renderItem={({ item }) =>
           isDraft(item) ? (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
 import { layout, spacing } from '../../../theme';
 import {
@@ -26,6 +26,7 @@ export const ShutterBar = ({
 }: ShutterBarProps): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const paddingBottom = useBottomPadding() + spacing.lg;
   const countText =
     photoCount > 0
@@ -48,7 +49,13 @@ export const ShutterBar = ({
         <View style={[styles.shutterCore, { backgroundColor: shutterColor }]} />
       </Touchable>
       <View style={[styles.side, styles.endSide]}>
-        {photoCount > 0 && <Button label={t('common.done')} onPress={onDone} />}
+        {photoCount > 0 && (
+          <Button
+            size={fontScale > 1 ? 'small' : 'regular'}
+            label={t('common.done')}
+            onPress={onDone}
+          />
+        )}
       </View>
     </View>
   );

@@ -96,7 +96,15 @@ export const DocumentList = ({
         initialNumToRender={18}
         windowSize={7}
         renderSectionHeader={({ section }) => (
-          <SectionHeader title={t(`documents.${section.key}`)} />
+          <SectionHeader
+            title={
+              requiredCategories.length > 0
+                ? t(`documents.${section.key}`)
+                : t('caseDetail.documents.fileCount', {
+                    count: section.data.length,
+                  })
+            }
+          />
         )}
         renderItem={({ item, index, section }) => (
           <CardSegment

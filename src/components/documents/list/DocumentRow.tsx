@@ -41,7 +41,7 @@ export const DocumentRow = memo(
       title: formatFileName(fileName),
       titleWeight,
       leading: (
-        <FileThumbnail file={{ id, mimeType, path: storedPath }} size="small" />
+        <FileThumbnail file={{ mimeType, path: storedPath }} size="small" />
       ),
       onPress: () => onOpen(document),
     };

@@ -54,10 +54,12 @@ const styles = StyleSheet.create({
   filledSlot: { marginBottom: -spacing.xs },
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { maxWidth: '100%' },
 });

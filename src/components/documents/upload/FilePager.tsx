@@ -13,11 +13,10 @@ import { isImage } from '../../../sync/files/fileNames';
 import { radius, spacing } from '../../../theme';
 import { Chip, Icon, Text, Touchable } from '../../ui';
 import type { LocalFile } from '../caseFiles';
-import { formatFileName } from '../fileText';
 import { useFileViewer } from '../useFileViewer';
 
 /** Leaves the first file rows visible below the pager. */
-const WINDOW_HEIGHT_SHARE = 0.215;
+const WINDOW_HEIGHT_RATIO = 0.215;
 
 interface FilePagerProps {
   files: LocalFile[];
@@ -30,7 +29,7 @@ export const FilePager = ({ files }: FilePagerProps): ReactElement => {
   const fileStore = useServices().files;
   const viewFile = useFileViewer();
   const [width, setWidth] = useState(0);
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
 
   const renderPage = (file: LocalFile, index: number): ReactElement => (
     <Touchable
@@ -48,7 +47,7 @@ export const FilePager = ({ files }: FilePagerProps): ReactElement => {
         <View style={styles.document}>
           <Icon name="document-text-outline" size={44} color="textSecondary" />
           <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
-            {formatFileName(file.fileName)}
+            {file.fileName}
           </Text>
           <Text variant="caption" weight="semibold" color="primary">
             {t('documents.upload.openPdf')}

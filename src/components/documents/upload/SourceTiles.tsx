@@ -26,16 +26,15 @@ export const SourceTiles = ({
   const { reportError, services } = useRuntime();
   const showToast = useShowToast();
   const [isPicking, setIsPicking] = useState(false);
-  const photoCategory = batch.category ?? findPhotoCategory(rule);
+  // Photos join the files on screen, even if those have no category yet.
+  const photoCategory =
+    batch.files.length > 0
+      ? batch.category
+      : (batch.category ?? findPhotoCategory(rule));
 
   function openCamera(): void {
-    if (photoCategory) {
-      batch.changeCategory(photoCategory);
-    }
-    navigation.navigate('Camera', {
-      caseId,
-      category: photoCategory ?? undefined,
-    });
+    batch.selectBatch(photoCategory);
+    navigation.navigate('Camera', { caseId, category: photoCategory });
   }
 
   async function addSelection(
@@ -73,10 +72,7 @@ export const SourceTiles = ({
         label={t('documents.upload.photoLibrary')}
         isDisabled={isPicking}
         onPress={() =>
-          addSelection(
-            services.filePicker.pickPhotos(),
-            batch.files.length > 0 ? batch.category : photoCategory,
-          )
+          addSelection(services.filePicker.pickPhotos(), photoCategory)
         }
       />
       <ActionTile

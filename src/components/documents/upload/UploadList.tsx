@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
@@ -7,12 +8,15 @@ import { isDraft } from '../../../sync/files/uploadBatch';
 import { layout } from '../../../theme';
 import type { UploadDraft } from '../../../types/drafts';
 import type { CaseDetailView } from '../../../types/outbox';
-import { SectionHeader, useScrollProps, useSheet } from '../../ui';
+import {
+  ConfirmRemovalSheet,
+  SectionHeader,
+  useScrollProps,
+  useSheet,
+} from '../../ui';
 import { CardSegment } from '../CardSegment';
-import { ConfirmRemovalSheet } from '../ConfirmRemovalSheet';
 import { DraftSheet } from '../DraftSheet';
 import { UploadItemSheets, type ItemRequest } from '../UploadItemSheets';
-import { useFileRemoval } from '../useFileRemoval';
 import { useStoredPaths } from '../useStoredPaths';
 import { FilePager } from './FilePager';
 import { UploadListRow } from './UploadListRow';
@@ -36,10 +40,10 @@ export const UploadList = ({
   children,
 }: UploadListProps): ReactElement => {
   const { t } = useTranslation();
-  const { userId } = useUserSession();
+  const { drafts, userId } = useUserSession();
+  const isFocused = useIsFocused();
   const scrollProps = useScrollProps();
   const getStoredPath = useStoredPaths();
-  const { removeDraft } = useFileRemoval();
   const draftSheet = useSheet<UploadDraft>();
   const removalSheet = useSheet();
   const itemSheet = useSheet<ItemRequest>();
@@ -117,14 +121,14 @@ export const UploadList = ({
         />
       )}
       <ConfirmRemovalSheet
-        isVisible={removalSheet.isVisible}
+        isVisible={removalSheet.isVisible && isFocused}
         title={t('documents.draft.removeAllTitle', {
           total: batch.files.length,
         })}
         message={t('documents.draft.removeAllMessage')}
         keepLabel={t('documents.draft.keepAll')}
         removeLabel={t('documents.draft.removeAll')}
-        onRemove={() => batch.files.filter(isDraft).forEach(removeDraft)}
+        onRemove={() => batch.files.filter(isDraft).forEach(drafts.deleteDraft)}
         onClose={removalSheet.close}
       />
       {itemSheet.value && (

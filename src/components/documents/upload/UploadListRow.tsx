@@ -27,7 +27,7 @@ export const UploadListRow = ({
       return (
         <ListRow
           title={formatFileName(
-            row.fileImport.fileName ?? t('documents.import.unnamed'),
+            row.fileImport.source?.fileName ?? t('documents.import.unnamed'),
           )}
           subtitle={t('documents.import.running')}
           leading={<PendingThumbnail size="regular" />}

@@ -28,14 +28,9 @@ export interface UploadBatch {
   submitFiles(target: CaseView, category: string): Promise<void>;
 }
 
-/** Prefers uncategorized files, which no route parameter can name. */
-function getWaitingCategory(files: UnsubmittedFile[]): string | null {
-  return (files.find(file => !file.category) ?? files[0])?.category ?? null;
-}
-
 export function useUploadBatch(
   caseId: string,
-  initialCategory?: string,
+  initialCategory?: string | null,
 ): UploadBatch {
   const session = useUserSession();
   const dispatch = useDispatch();
@@ -43,7 +38,9 @@ export function useUploadBatch(
   const watchImport = useImportWatcher();
   const caseFiles = useUnsubmittedFiles(caseId);
   const [category, setCategory] = useState(
-    initialCategory ?? getWaitingCategory(caseFiles),
+    initialCategory === undefined
+      ? (caseFiles[0]?.category ?? null)
+      : initialCategory,
   );
   const [submittedIds, setSubmittedIds] = useState<string[]>([]);
   const [isSubmitting, setIsSubmitting] = useState(false);

@@ -84,14 +84,10 @@ export function listDiagnosticSections(
     {
       name: 'about',
       rows: [
-        {
-          title: t('settings.diagnostics.about.version'),
-          value: diagnostics.version,
-        },
-        {
-          title: t('settings.diagnostics.about.device'),
-          value: diagnostics.device,
-        },
+        ...(['version', 'model', 'operatingSystem'] as const).map(field => ({
+          title: t(`settings.diagnostics.about.${field}`),
+          value: diagnostics[field],
+        })),
         {
           title: t('settings.diagnostics.about.server'),
           value: diagnostics.serverUrl.replace(/^https?:\/\//, ''),

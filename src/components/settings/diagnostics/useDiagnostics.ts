@@ -14,7 +14,8 @@ import { useReachability, type Reachability } from './useReachability';
 /** The source of the shared report, so no field may expose case content. */
 export interface Diagnostics {
   version: string;
-  device: string;
+  model: string;
+  operatingSystem: string;
   serverUrl: string;
   userId: string;
   role: Role;
@@ -49,7 +50,8 @@ export function useDiagnostics(): Diagnostics {
 
   return {
     version: `${device.appVersion} (${device.buildNumber})`,
-    device: `${device.model}, ${device.operatingSystem}`,
+    model: device.model,
+    operatingSystem: device.operatingSystem,
     serverUrl,
     userId: session.userId,
     role,

@@ -1,5 +1,5 @@
-import { createUser, renderApp, signInAs, waitUntil } from '../support';
-import { createSyncedPhone } from '../support/jest/syncedPhone';
+import { createUser, signInAs, waitUntil } from '../support';
+import { openSettings } from '../support/jest/unsentWork';
 import {
   enqueueNote,
   getSession,
@@ -10,14 +10,6 @@ import {
 const SAVE_REQUEST = 'PUT /notification-prefs';
 const NOTE_TOGGLE = 'A note is added';
 const STAGE_TOGGLE = 'The stage changes';
-
-async function openSettings() {
-  const context = await createSyncedPhone();
-  const app = renderApp(context.phone);
-  await app.press('Settings');
-  await app.findControl(NOTE_TOGGLE);
-  return { ...context, app };
-}
 
 function findSwitch(app, name, checked) {
   return app.findByRole('switch', { name, checked });
