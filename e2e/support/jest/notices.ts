@@ -1,3 +1,4 @@
+import { expect } from '@jest/globals';
 import type { OfficeChange } from '../../../server/dev/control/types';
 import type { SeedUser } from '../../../server/dev/seed/types';
 import type { PermissionStatus } from '../../../src/services/permissions';
@@ -6,6 +7,8 @@ import type { TestPhone } from '../phone/createTestPhone';
 import { renderApp, type RenderedApp } from './renderApp';
 import { createTeam } from './team';
 import { createCase, createPhone, crm } from './testData';
+
+export const NOTIFICATIONS_TAB = /^Notifications(, \d+ unread)?$/;
 
 interface Recipient {
   phone: TestPhone;
@@ -43,4 +46,24 @@ export async function signInRecipient(
       await crm.waitForWebhooks(testCase.id);
     },
   };
+}
+
+/** Assigns the case to the recipient in the CRM, and resolves once the notice exists. */
+export async function assignInOffice(
+  { id }: CaseDetail,
+  { coordinator, user }: Recipient,
+): Promise<void> {
+  await crm.changeCase(id, { actorId: coordinator.id, ownerId: user.id });
+  await crm.waitForWebhooks(id);
+}
+
+/** Asserts that the case is open, and that one Back returns to the tabs. */
+export async function expectCaseOpenedOnce(
+  app: RenderedApp,
+  { reference }: CaseDetail,
+): Promise<void> {
+  await app.findByRole('heading', { name: reference });
+  await app.press('Back');
+  await app.findControl('My Cases');
+  expect(app.queryByRole('heading', { name: reference })).toBeNull();
 }

@@ -5,7 +5,7 @@ import type { TestPhone } from '../phone/createTestPhone';
 import { renderApp, type RenderedApp } from './renderApp';
 import { createCase, createPhone, createUser } from './testData';
 
-interface SignedInPhone {
+export interface SignedInPhone {
   phone: TestPhone;
   app: RenderedApp;
 }
