@@ -1,8 +1,7 @@
 import { waitUntil } from '../support';
-import { signInRecipient } from '../support/jest/notices';
+import { NOTIFICATIONS_TAB, signInRecipient } from '../support/jest/notices';
 import { getSession, waitUntilSynced } from '../support/phone/runtimeAccess';
 
-const TAB = /^Notifications(, \d+ unread)?$/;
 const HINT = /^Notifications are off on this phone/;
 
 /** Push is denied, so only the tab's own refresh can list the notices of `changes`. */
@@ -11,7 +10,7 @@ async function openNotifications(...changes) {
   for (const change of changes) {
     await context.changeInOffice(change);
   }
-  await context.app.press(TAB);
+  await context.app.press(NOTIFICATIONS_TAB);
   await context.app.findByText(
     changes.length > 0 ? 'Mark all read' : 'Nothing new.',
   );
@@ -45,6 +44,16 @@ describe('the list', () => {
     expect(rows[1]).toHaveTextContent(/Note added/);
     expect(app.getByText('Today')).toBeOnTheScreen();
     expect(app.getByLabelText('Notifications, 2 unread')).toBeOnTheScreen();
+  });
+
+  it('shows "99+" on the badge for 100 unread notices', async () => {
+    const { app } = await openNotifications(
+      ...Array(100).fill({ note: 'Call back.' }),
+    );
+
+    expect(app.getByLabelText('Notifications, 100 unread')).toHaveTextContent(
+      /99\+/,
+    );
   });
 
   it('loads older notices page by page', async () => {

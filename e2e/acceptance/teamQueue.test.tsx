@@ -1,41 +1,9 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
-import {
-  createCase,
-  createUser,
-  openNewCase,
-  signInAs,
-  waitUntil,
-} from '../support';
-import { createCases, createTeam, openTab } from '../support/jest/team';
+import { createCase, createUser, signInAs } from '../support';
+import { openSmallQueue, openUnassignedQueue } from '../support/jest/team';
 import { getSession } from '../support/phone/runtimeAccess';
 
 const SEARCH_LABEL = 'Search reference or title';
-
-afterEach(() => jest.restoreAllMocks());
-
-/** Opens a queue with one unassigned case and one case for each officer. */
-async function openSmallQueue() {
-  const team = await createTeam();
-  await createCase(team.supervisor, { title: 'Lantern Hostel', ownerId: null });
-  await createCase(team.daniel, {
-    title: 'Harbourview Hotel',
-    stage: 'Review',
-  });
-  await createCase(team.priya, { title: 'Red Dunes Camp' });
-  const context = await openTab(team.supervisor, 'Team Queue');
-  await context.app.findByText('Lantern Hostel');
-  await context.app.findControl('Whole team · 3');
-  return { ...team, ...context };
-}
-
-async function openLongQueue(caseCount) {
-  const { supervisor } = await createTeam();
-  await createCases(supervisor, caseCount, { ownerId: null });
-  const context = await openTab(supervisor, 'Team Queue');
-  await context.app.findControl(`Unassigned · ${caseCount}`);
-  return context;
-}
 
 function listReferences(app) {
   return app.getAllByText(/^TEST-\d+$/).map(text => text.props.children);
@@ -52,39 +20,6 @@ function listLoadedIds(app) {
     .find(view => view.props.data?.[0]?.reference);
   return list.props.data.map(row => row.id);
 }
-
-describe('roles', () => {
-  it.each([
-    ['officer', []],
-    ['coordinator', ['Team Queue']],
-    ['manager', ['Team Queue', 'Dashboard']],
-  ])('gives the %s role the team tabs %j', async (role, expectedTabs) => {
-    const { app } = await signInAs(await createUser(role));
-    await app.findControl('My Cases');
-
-    expect(
-      ['Team Queue', 'Dashboard'].filter(name =>
-        app.queryByRole('tab', { name }),
-      ),
-    ).toEqual(expectedTabs);
-  });
-
-  it.each([
-    ['officer', 0],
-    ['coordinator', 1],
-    ['manager', 1],
-  ])(
-    'gives the %s role %d Assign action on Case Detail',
-    async (role, expectedCount) => {
-      const { app } = await openNewCase({}, role);
-      await app.findControl('Add note');
-
-      expect(app.queryAllByRole('button', { name: 'Assign' })).toHaveLength(
-        expectedCount,
-      );
-    },
-  );
-});
 
 describe('listing', () => {
   it('opens on the unassigned cases, with their count', async () => {
@@ -139,8 +74,18 @@ describe('listing', () => {
     expect(await app.findByText('Lantern Hostel')).toBeOnTheScreen();
   });
 
+  it('repeats a search in the whole team if no unassigned case matches', async () => {
+    const { app } = await openSmallQueue();
+    await app.enterText(SEARCH_LABEL, 'dunes');
+
+    await app.press('Search whole team');
+
+    expect(await app.findByText('Red Dunes Camp')).toBeOnTheScreen();
+    expect(listReferences(app)).toHaveLength(1);
+  });
+
   it('says when no case is unassigned', async () => {
-    const { app } = await openLongQueue(0);
+    const { app } = await openUnassignedQueue(0);
 
     expect(await app.findByText('Every case has an owner')).toBeOnTheScreen();
   });
@@ -207,7 +152,7 @@ describe('offline', () => {
 
 describe('paging', () => {
   it('loads every case once as the end of the list is reached', async () => {
-    const { app } = await openLongQueue(110);
+    const { app } = await openUnassignedQueue(110);
     expect(listLoadedIds(app)).toHaveLength(50);
 
     reachListEnd(app);
@@ -219,7 +164,7 @@ describe('paging', () => {
   });
 
   it('loads a failed page with Show more cases', async () => {
-    const { app, phone } = await openLongQueue(60);
+    const { app, phone } = await openUnassignedQueue(60);
     phone.network.failRequest(/cursor=/, 502, 1);
     reachListEnd(app);
     await app.findByText(/^Couldn't reach the case system/);
@@ -227,52 +172,5 @@ describe('paging', () => {
     await app.press('Show more cases');
 
     await waitFor(() => expect(listLoadedIds(app)).toHaveLength(60));
-  });
-});
-
-describe('select mode', () => {
-  it('clears the selection when the list changes', async () => {
-    const { app } = await openSmallQueue();
-    await app.press('Select');
-    await app.press(/^Lantern Hostel/);
-    await app.findByText('1 selected');
-
-    await app.press(/^Whole team/);
-
-    expect(await app.findByText('Select cases')).toBeOnTheScreen();
-  });
-
-  it('selects at most 500 cases, and says so', async () => {
-    const { app } = await openLongQueue(510);
-    await app.press('Select');
-
-    await app.press('Select first 500');
-
-    expect(await app.findControl('Assign 500 cases')).toBeOnTheScreen();
-    expect(app.getByText(/up to 500 cases at a time/)).toBeOnTheScreen();
-  });
-
-  it('says when Select all could not load every page', async () => {
-    const { app, phone } = await openLongQueue(60);
-    await app.press('Select');
-    phone.setAirplaneMode(true);
-
-    await app.press('Select all');
-
-    expect(await app.findByText(/couldn’t be loaded/)).toBeOnTheScreen();
-    expect(await app.findControl('Assign 50 cases')).toBeOnTheScreen();
-  });
-
-  it('ends with the Android back button, which restores the tab bar', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const { app } = await openSmallQueue();
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await app.press('Select');
-    await waitUntil(() => !app.queryByRole('tab', { name: 'Team Queue' }));
-
-    const [, handleBackPress] = addListener.mock.lastCall;
-
-    expect(handleBackPress()).toBe(true);
-    expect(await app.findControl('Team Queue')).toBeSelected();
   });
 });

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { UserSessionContext } from '../context/UserSessionContext';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { AddNoteScreen } from '../screens/cases/AddNoteScreen';
 import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CameraScreen } from '../screens/documents/CameraScreen';
@@ -17,19 +18,23 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
-
 export const SignedInNavigator = (): ReactElement | null => {
   const userSession = useRuntime().session.getUserSession();
+  const isMotionReduced = useReducedMotion();
   if (!userSession) {
     return null;
   }
+
+  const animation = isMotionReduced ? 'fade' : 'default';
+  const formOptions = {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+  } as const;
 
   return (
     <UserSessionContext value={userSession}>
       <QueryClientProvider client={userSession.queryClient}>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={{ headerShown: false, animation }}
           screenLayout={renderScreenLayout}
           layout={renderStackLayout}
         >
@@ -38,14 +43,14 @@ export const SignedInNavigator = (): ReactElement | null => {
           <Stack.Screen
             name="AddNote"
             component={AddNoteScreen}
-            options={FORM_OPTIONS}
+            options={formOptions}
           />
           <Stack.Screen name="Documents" component={DocumentsScreen} />
           <Stack.Screen name="Upload" component={UploadScreen} />
           <Stack.Screen
             name="Camera"
             component={CameraScreen}
-            options={FORM_OPTIONS}
+            options={formOptions}
           />
           <Stack.Screen name="FilteredCases" component={FilteredCasesScreen} />
           <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../components/ui';
+import { Icon, Text, Touchable, useIsCompactLayout } from '../components/ui';
 import { useTheme } from '../context/ThemeContext';
 import { layout, spacing } from '../theme';
 import type { TabParamList } from './routes';
@@ -31,6 +31,7 @@ export const TabButton = ({
 }: TabButtonProps): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const title = t(`tabs.${name}`);
   const color = isSelected ? 'primary' : 'textMuted';
   const badgeKey =
@@ -47,9 +48,9 @@ export const TabButton = ({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, !isCompact && styles.equalWidth]}
     >
-      <View>
+      <View style={styles.icon}>
         <Icon
           name={isSelected ? ICONS[name] : `${ICONS[name]}-outline`}
           size={25}
@@ -61,9 +62,12 @@ export const TabButton = ({
               weight="bold"
               color="onPrimary"
               allowFontScaling={false}
+              numberOfLines={1}
               style={styles.label}
             >
-              {Math.min(badgeCount, MAX_BADGE_COUNT)}
+              {badgeCount > MAX_BADGE_COUNT
+                ? `${MAX_BADGE_COUNT}+`
+                : badgeCount}
             </Text>
           </View>
         )}
@@ -90,11 +94,15 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingTop: spacing.sm,
   },
+  // In a compact layout, the longest label needs more than an equal share.
+  equalWidth: { flexBasis: 0 },
+  // An absolute child is measured within its parent, so this leaves room for the widest badge.
+  icon: { width: 68, marginHorizontal: -20, alignItems: 'center' },
   label: { fontSize: 11, lineHeight: 14 },
   badge: {
     position: 'absolute',
     top: -4,
-    end: -10,
+    start: 37,
     minWidth: 18,
     height: 18,
     paddingHorizontal: spacing.xs,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { notifications } from '../../../src/i18n/en/notifications';
 import type { Case, NoticeEvent } from '../../../src/types/api';
 import { createScriptedNotice, type FakePush } from '../../fakes/push';
-import { NOTICE_LABELS } from '../noticeLabels';
 import { useObservable } from '../useObservable';
 import { Section } from './Section';
 import { SelectField } from './SelectField';
@@ -25,7 +25,7 @@ export const NoticeSection = ({
       <SelectField
         label="Event"
         value={event}
-        optionLabels={NOTICE_LABELS}
+        optionLabels={notifications.pushTitle}
         onChange={setEvent}
       />
       <button

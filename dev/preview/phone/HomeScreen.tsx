@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { notifications } from '../../../src/i18n/en/notifications';
 import type { PushMessage } from '../../../src/types/api';
-import { NOTICE_LABELS } from '../noticeLabels';
 import type { PreviewDevice } from '../services/device';
 import { useObservable } from '../useObservable';
 import { CurrentTime } from './CurrentTime';
@@ -29,7 +29,7 @@ export const HomeScreen = ({ device }: HomeScreenProps): ReactElement => {
         {[...notices].reverse().map(notice => (
           <button key={notice.noticeId} onClick={() => openNotice(notice)}>
             <img src="/logo.svg" alt="" />
-            <strong>{NOTICE_LABELS[notice.event]}</strong>
+            <strong>{notifications.pushTitle[notice.event]}</strong>
             {notice.reference}
           </button>
         ))}

@@ -46,11 +46,10 @@ export const NoticeBanner = ({
   useAnnouncement(initialLabel);
   // A shadow is invisible on a dark screen, where a lighter surface shows elevation.
   const backgroundColor = isDark ? colors.surfaceMuted : colors.surface;
+  const borderColor = isDark ? colors.surfaceRaised : colors.border;
 
   return (
-    <View
-      style={[styles.banner, { backgroundColor, borderColor: colors.border }]}
-    >
+    <View style={[styles.banner, { backgroundColor, borderColor }]}>
       <ListRow
         leading={
           <IconTile
@@ -78,6 +77,8 @@ export const NoticeBanner = ({
 
 const styles = StyleSheet.create({
   banner: {
+    // Wider than the screen's content, so no part of a title shows at its corners.
+    marginHorizontal: -spacing.sm,
     paddingStart: spacing.md,
     paddingEnd: spacing.xs,
     borderWidth: 1,

@@ -36,17 +36,21 @@ export const NoticeRow = memo(
         <IconTile {...getNoticeAppearance(notice)} isRound />
         <View style={styles.content}>
           <View style={styles.heading}>
-            <Text weight="semibold" style={styles.content}>
+            <Text weight="semibold" style={styles.title}>
               {notice.title}
             </Text>
-            <Text variant="caption" color="textMuted">
-              {time}
-            </Text>
-            {!notice.readAt && (
-              <View style={[styles.dot, { backgroundColor: colors.primary }]} />
-            )}
+            <View style={styles.time}>
+              <Text variant="caption" color="textMuted">
+                {time}
+              </Text>
+              {!notice.readAt && (
+                <View
+                  style={[styles.dot, { backgroundColor: colors.primary }]}
+                />
+              )}
+            </View>
           </View>
-          <Text variant="subhead" color="textMuted">
+          <Text variant="subhead" color="textMuted" numberOfLines={5}>
             {joinReferences(notice.body)}
           </Text>
         </View>
@@ -58,6 +62,19 @@ export const NoticeRow = memo(
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   content: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.sm,
+  },
+  // With large text the time wraps, instead of narrowing the title further.
+  title: { flexGrow: 1, flexBasis: '68%' },
+  time: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: 1,
+  },
   dot: { width: 8, height: 8, borderRadius: layout.pillRadius },
 });

@@ -1,19 +1,12 @@
-import type { Tone } from '../../theme';
 import type { Notice, NoticeEvent } from '../../types/api';
-import { STAGE_APPEARANCE, STATUS_APPEARANCE } from '../cases/caseAppearance';
 import {
-  isStage,
-  isStatus,
-  STATUS_TILE_ICONS,
-} from '../cases/detail/entryAppearance';
-import type { IconName } from '../ui';
+  getStatusTile,
+  STAGE_APPEARANCE,
+  type Appearance,
+} from '../cases/caseAppearance';
+import { isStage, isStatus } from '../cases/detail/entryAppearance';
 
-interface NoticeAppearance {
-  icon: IconName;
-  tone: Tone;
-}
-
-export const EVENT_APPEARANCE: Record<NoticeEvent, NoticeAppearance> = {
+export const EVENT_APPEARANCE: Record<NoticeEvent, Appearance> = {
   assigned: { icon: 'person-add-outline', tone: 'primary' },
   stageChanged: { icon: 'arrow-forward', tone: 'stageDecision' },
   statusChanged: { icon: 'swap-horizontal', tone: 'warning' },
@@ -21,17 +14,12 @@ export const EVENT_APPEARANCE: Record<NoticeEvent, NoticeAppearance> = {
   noteAdded: { icon: 'chatbubble-outline', tone: 'neutral' },
 };
 
-export function getNoticeAppearance({
-  event,
-  newValue,
-}: Notice): NoticeAppearance {
+export function getNoticeAppearance({ event, newValue }: Notice): Appearance {
   if (isStage(newValue)) {
     return {
       ...EVENT_APPEARANCE[event],
       tone: STAGE_APPEARANCE[newValue].tone,
     };
   }
-  return isStatus(newValue)
-    ? { ...STATUS_APPEARANCE[newValue], icon: STATUS_TILE_ICONS[newValue] }
-    : EVENT_APPEARANCE[event];
+  return isStatus(newValue) ? getStatusTile(newValue) : EVENT_APPEARANCE[event];
 }

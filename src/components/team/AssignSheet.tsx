@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CaseView } from '../../types/outbox';
+import { joinCaption } from '../../utils/textDirection';
 import { Button, Callout } from '../ui';
 import { getCommonOwner, type AssignmentPlan } from './assign/assignmentPlan';
 import { useAssignForm, type AssignRequest } from './assign/useAssignForm';
@@ -19,7 +20,7 @@ interface AssignSheetProps {
 function describeCases(cases: CaseView[], t: TFunction): string | undefined {
   const [firstCase] = cases;
   if (firstCase && cases.length === 1) {
-    return `${firstCase.reference} · ${firstCase.title}`;
+    return joinCaption(firstCase.reference, firstCase.title);
   }
   const name = getCommonOwner(cases)?.ownerName;
   if (name === null) {

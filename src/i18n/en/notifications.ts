@@ -1,5 +1,4 @@
 export const notifications = {
-  title: 'Notifications',
   markAllRead: 'Mark all read',
   unread: 'Unread',
   showOlder: 'Show older',

@@ -14,8 +14,8 @@ export const team = {
   assign: {
     title_one: 'Assign case',
     title_other: 'Assign {{count, number}} cases',
-    fromOwner: 'Now with {{name}}',
-    fromNobody: 'Now unassigned',
+    fromOwner: 'Currently with {{name}}',
+    fromNobody: 'Currently unassigned',
     prompt: 'Choose a person',
     submit: 'Assign to {{name}}',
     alreadyOwned_one:
@@ -35,6 +35,8 @@ export const team = {
     allAssignedTitle: 'Every case has an owner',
     allAssignedMessage: 'New cases will wait here until they are assigned.',
     showTeam: 'Show whole team',
+    noUnassignedMatches: 'Only unassigned cases were searched.',
+    searchTeam: 'Search whole team',
     noOwnerCasesMessage: 'Nothing is assigned to {{name}}.',
     filterOffline:
       'These results aren’t saved on your phone. They will load when you have signal.',

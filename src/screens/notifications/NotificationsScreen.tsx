@@ -40,7 +40,7 @@ export const NotificationsScreen = (): ReactElement => {
     <Screen>
       {!isOnline && <OfflineBanner savedAt={notices.updatedAt} now={now} />}
       <LargeHeader
-        title={t('notifications.title')}
+        title={t('tabs.Notifications')}
         action={unreadCount > 0 ? markAllAction : undefined}
       />
       <NoticeList notices={notices} now={now} onPressNotice={openNotice} />

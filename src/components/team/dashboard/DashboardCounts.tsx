@@ -27,7 +27,7 @@ export const DashboardCounts = ({
       <View style={styles.tiles}>
         <StatTile
           icon="flag"
-          tone="danger"
+          tone={dashboard.overdueCount > 0 ? 'danger' : 'neutral'}
           label={t('team.dashboard.overdue')}
           count={dashboard.overdueCount}
           onPress={label => onSelect(label, { overdue: true })}

@@ -14,6 +14,11 @@ export const DashboardSkeleton = (): ReactElement => {
       <Skeleton width="70%" />
     </Card>
   );
+  const sectionTitle = (
+    <View style={styles.sectionTitle}>
+      <Skeleton width={120} />
+    </View>
+  );
 
   return (
     <SkeletonGroup>
@@ -21,6 +26,7 @@ export const DashboardSkeleton = (): ReactElement => {
         {tile}
         {tile}
       </View>
+      {sectionTitle}
       <Card style={styles.chart}>
         {BAR_WIDTHS.map(width => (
           <View key={width} style={styles.chartRow}>
@@ -29,6 +35,7 @@ export const DashboardSkeleton = (): ReactElement => {
           </View>
         ))}
       </Card>
+      {sectionTitle}
       <ListCard>
         <MemberSkeleton />
       </ListCard>
@@ -39,6 +46,7 @@ export const DashboardSkeleton = (): ReactElement => {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: layout.cardGap },
   tile: { flex: 1, gap: 9 },
+  sectionTitle: { paddingTop: spacing.sm },
   chart: { paddingVertical: 2 },
   chartRow: { flexDirection: 'row', gap: spacing.xl, paddingVertical: 15 },
 });

@@ -33,7 +33,9 @@ export const StatTile = ({
           <IconTile icon={icon} tone={tone} size={32} />
           <Icon name="chevron-forward" size={16} />
         </View>
-        <Text variant="largeTitle">{formatCount(count)}</Text>
+        <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
+          {formatCount(count)}
+        </Text>
         <Text variant="caption" color="textMuted">
           {label}
         </Text>

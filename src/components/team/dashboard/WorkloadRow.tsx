@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
 import { layout, spacing } from '../../../theme';
 import type { TeamMember } from '../../../types/api';
-import { Avatar, Text, Touchable } from '../../ui';
+import { Avatar, Text, Touchable, useIsCompactLayout } from '../../ui';
 import { WorkloadText } from '../WorkloadText';
 
 interface WorkloadRowProps {
@@ -21,6 +21,7 @@ export const WorkloadRow = ({
 }: WorkloadRowProps): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const { displayName, openCount, overdueCount } = member;
 
   const renderSegment = (
@@ -42,7 +43,7 @@ export const WorkloadRow = ({
     >
       <Avatar name={displayName} size={36} />
       <View style={styles.content}>
-        <View style={styles.labels}>
+        <View style={!isCompact && styles.inlineLabels}>
           <Text weight="semibold" style={styles.name}>
             {displayName}
           </Text>
@@ -65,7 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   content: { flex: 1, gap: spacing.xs },
-  labels: {
+  inlineLabels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

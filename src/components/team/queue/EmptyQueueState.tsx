@@ -13,6 +13,7 @@ export const EmptyQueueState = ({
   queue,
 }: EmptyQueueStateProps): ReactElement => {
   const { t } = useTranslation();
+  const showWholeTeam = (): void => queue.selectScope('team');
 
   if (queue.owner && !hasActiveFilters(queue.filters)) {
     return (
@@ -29,6 +30,21 @@ export const EmptyQueueState = ({
       />
     );
   }
+  if (queue.isFiltered && queue.scope === 'unassigned') {
+    return (
+      <EmptyState
+        icon="search-outline"
+        tone="neutral"
+        title={t('caseList.noMatches.title')}
+        message={t('team.queue.noUnassignedMatches')}
+        action={{ label: t('team.queue.searchTeam'), onPress: showWholeTeam }}
+        secondaryAction={{
+          label: t('caseList.filters.clearAll'),
+          onPress: queue.clearFilters,
+        }}
+      />
+    );
+  }
   if (queue.isFiltered) {
     return <NoMatchesState onClearFilters={queue.clearFilters} />;
   }
@@ -40,7 +56,7 @@ export const EmptyQueueState = ({
       message={t('team.queue.allAssignedMessage')}
       action={{
         label: t('team.queue.showTeam'),
-        onPress: () => queue.selectScope('team'),
+        onPress: showWholeTeam,
       }}
     />
   ) : (
