@@ -1,8 +1,6 @@
 /** Mounted while the user picks a date: a dialog on Android, an inline calendar on iOS. */
 export interface DatePickerProps {
   value: Date;
-  minimumDate?: Date;
-  maximumDate?: Date;
   onSelect(date: Date): void;
   onDismiss(): void;
 }

@@ -31,9 +31,4 @@
     background: var(--primary);
     color: var(--surface);
   }
-
-  button:disabled {
-    opacity: 0.3;
-    cursor: default;
-  }
 }

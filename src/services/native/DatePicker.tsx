@@ -23,8 +23,6 @@ export const DatePicker = (props: DatePickerProps): ReactElement => {
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
       value={props.value}
-      minimumDate={props.minimumDate}
-      maximumDate={props.maximumDate}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
       style={styles.calendar}
