@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 
+const CLEANUP_INTERVAL_MS = 10 * 60_000;
 const RESTART_DELAY_MS = 1000;
 
 /** Calls `runTask` every `intervalMs` until the app closes. */
@@ -14,6 +15,15 @@ export function scheduleTask(
     runTask().catch((error: unknown) => logFailure(app, taskName, error));
   }, intervalMs).unref();
   app.addHook('onClose', async () => clearInterval(timer));
+}
+
+/** Every instance calls `runTask`, so it must be idempotent. */
+export function scheduleCleanup(
+  app: FastifyInstance,
+  taskName: string,
+  runTask: () => Promise<void>,
+): void {
+  scheduleTask(app, taskName, CLEANUP_INTERVAL_MS, runTask);
 }
 
 /**

@@ -1,5 +1,5 @@
 import fastifyPlugin from 'fastify-plugin';
-import { scheduleCleanup } from '../db/cleanup.ts';
+import { scheduleCleanup } from '../background-tasks.ts';
 import { SessionStore } from './session-store.ts';
 import { SignInStore } from './sign-in-store.ts';
 import { TokenCipher } from './token-cipher.ts';
@@ -18,7 +18,7 @@ export const authStoresPlugin = fastifyPlugin(async app => {
   app.decorate('signInStore', new SignInStore(app.db, cipher));
   app.decorate('sessionStore', new SessionStore(app.db, cipher));
 
-  scheduleCleanup(app, async () => {
+  scheduleCleanup(app, 'deleteExpiredSessions', async () => {
     await app.signInStore.deleteExpiredRows();
     await app.sessionStore.deleteExpiredRows();
   });

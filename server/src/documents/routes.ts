@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { scheduleCleanup } from '../background-tasks.ts';
 import { applyWrite } from '../cases/apply-write.ts';
 import { requireCase } from '../cases/require-case.ts';
 import { HttpError } from '../http/errors.ts';
@@ -25,7 +26,9 @@ export const documentRoutes: FastifyPluginAsyncTypebox = async app => {
 
   await app.register(multipart, MULTIPART_OPTIONS);
 
-  app.addHook('onListen', () => deleteStaleTempFiles(documentDirectory));
+  scheduleCleanup(app, 'deleteStaleTempFiles', () =>
+    deleteStaleTempFiles(documentDirectory),
+  );
 
   app.get(
     '/cases/:id/documents',

@@ -1,5 +1,5 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-import { scheduleCleanup } from '../db/cleanup.ts';
+import { scheduleCleanup } from '../background-tasks.ts';
 import {
   countUnreadNotices,
   deleteExpiredNotices,
@@ -17,7 +17,7 @@ import {
 export const noticeRoutes: FastifyPluginAsyncTypebox = async app => {
   const { db } = app;
 
-  scheduleCleanup(app, () => deleteExpiredNotices(db));
+  scheduleCleanup(app, 'deleteExpiredNotices', () => deleteExpiredNotices(db));
 
   app.get(
     '/notices',

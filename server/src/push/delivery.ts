@@ -1,8 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import type { TaskList } from 'graphile-worker';
-import { scheduleTask, superviseTask } from '../background-tasks.ts';
-import { scheduleCleanup } from '../db/cleanup.ts';
+import {
+  scheduleCleanup,
+  scheduleTask,
+  superviseTask,
+} from '../background-tasks.ts';
 import { createPool } from '../plugins/database.ts';
 import { ApnsSender } from './apns-sender.ts';
 import { dispatchPush } from './dispatch-push.ts';
@@ -45,7 +48,7 @@ export const pushDeliveryPlugin = fastifyPlugin(async app => {
   scheduleTask(app, 'unlockStaleJobs', UNLOCK_INTERVAL_MS, () =>
     unlockStaleJobs(db),
   );
-  scheduleCleanup(app, () => deleteExhaustedJobs(db));
+  scheduleCleanup(app, 'deleteExhaustedJobs', () => deleteExhaustedJobs(db));
 });
 
 function createTaskList(app: FastifyInstance): TaskList {

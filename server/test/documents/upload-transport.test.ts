@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import { request as sendHttpRequest } from 'node:http';
-import { describe, expect, it } from 'vitest';
+import { join } from 'node:path';
+import { describe, expect, it, vi } from 'vitest';
 import { createCaseFixtures } from '../cases/fixtures.ts';
+import { startInstanceWithFakeIntervals } from '../support/periodic-tasks.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
   createPdf,
@@ -51,6 +54,18 @@ describe('an upload in transit', () => {
 
     await waitForFileCount(ownCase.id, 0);
     expect(await server.control.getCase(ownCase.id)).toEqual(ownCase);
+  });
+
+  it('is deleted by the periodic clean-up after its instance was killed', async () => {
+    const tempDirectory = join(server.app.config.documentDirectory, 'tmp');
+    await mkdir(tempDirectory, { recursive: true });
+    await startInstanceWithFakeIntervals(server);
+    await writeFile(join(tempDirectory, 'abandoned'), '');
+    await utimes(join(tempDirectory, 'abandoned'), 0, 0);
+
+    vi.advanceTimersByTime(10 * 60_000);
+
+    await waitForFileCount(randomUUID(), 0);
   });
 
   it('is judged by the stage at which it completes', async () => {
