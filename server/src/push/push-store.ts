@@ -1,4 +1,4 @@
-import { and, eq, exists, gt, not, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gt, isNull, not, type SQL } from 'drizzle-orm';
 import { sessions } from '../auth/tables.ts';
 import {
   acquireTransactionLock,
@@ -64,7 +64,7 @@ export async function findPush(
   return push;
 }
 
-/** Checks the session and the preferences again, because delivery can be hours after `appendPush`. */
+/** Checks the session, the preferences and the read state, because delivery can be hours after `appendPush`. */
 async function listDevicePushes(
   db: QueryRunner,
   deviceId: string,
@@ -87,6 +87,13 @@ async function listDevicePushes(
     .innerJoin(sessions, HAS_ACTIVE_SESSION)
     .innerJoin(pushes, eq(pushes.userId, devices.userId))
     .innerJoin(notices, eq(notices.id, pushes.noticeId))
-    .where(and(eq(devices.id, deviceId), IS_PUSH_ENABLED, condition))
+    .where(
+      and(
+        eq(devices.id, deviceId),
+        IS_PUSH_ENABLED,
+        isNull(notices.readAt),
+        condition,
+      ),
+    )
     .orderBy(pushes.sequence);
 }

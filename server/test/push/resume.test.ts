@@ -48,6 +48,17 @@ it('sends exactly the pushes after Last-Event-ID', async () => {
   await expect.poll(stream.getReferences).toEqual(['B', 'C']);
 });
 
+it('omits a notice that was read before its push was delivered', async () => {
+  const client = await signInWithDevice();
+  await sendPush(client, 'READ');
+  await client.post('/notices/read', {});
+  await sendPush(client, 'UNREAD');
+
+  const stream = await openStream(client);
+
+  await expect.poll(stream.getReferences).toEqual(['UNREAD']);
+});
+
 it('loses no backlog when only the ready event was received', async () => {
   const client = await signInWithDevice();
   await sendPush(client, 'A');
