@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { loadConfig } from '../../src/config.ts';
 import { getCases } from '../auth/requests.ts';
 import { startTestServer } from '../support/test-server.ts';
+import { REQUIRED_VARIABLES } from './required-variables.ts';
 
 const server = await startTestServer();
 
@@ -74,6 +76,27 @@ describe('limit per address', () => {
     const app = await startAtLimit({ trustedProxies: ['127.0.0.1'] });
 
     expect((await getFrom(app, '192.0.2.2')).statusCode).toBe(200);
+  });
+});
+
+describe('default limits', () => {
+  const { userRequestsPerMinute, addressRequestsPerMinute } =
+    loadConfig(REQUIRED_VARIABLES);
+
+  it.each([
+    ['one user', '/notification-prefs'],
+    ['one address', '/app-release'],
+  ])('admit a burst of 500 requests from %s', async (_title, url) => {
+    const { app } = await server.startInstance({
+      userRequestsPerMinute,
+      addressRequestsPerMinute,
+    });
+    const { accessToken } = await server.signIn('officer');
+    const headers = { authorization: `Bearer ${accessToken}` };
+
+    for (let index = 0; index < 500; index++) {
+      expect((await app.inject({ url, headers })).statusCode).toBe(200);
+    }
   });
 });
 
