@@ -1,6 +1,7 @@
+import type { Route } from '@playwright/test';
 import type { NewCase } from '../../server/dev/control/types';
 import type { BrowserPhone } from '../support/browser/browserPhone';
-import type { PreviewTools } from '../support/browser/runWithPreview';
+import type { PreviewTools } from '../support/browser/test';
 
 export async function openSyncedPhone(
   openPhone: PreviewTools['openPhone'],
@@ -69,4 +70,14 @@ export async function scrollToTimeline({ page }: BrowserPhone): Promise<void> {
   await page
     .getByRole('heading', { name: 'Timeline' })
     .evaluate(heading => heading.scrollIntoView());
+}
+
+/** Leaves the requests that match `urlPattern` unanswered, and returns a function that aborts them. */
+export async function holdRequests(
+  { page }: BrowserPhone,
+  urlPattern: string,
+): Promise<() => Promise<unknown>> {
+  const routes: Route[] = [];
+  await page.route(urlPattern, route => routes.push(route));
+  return () => Promise.all(routes.map(route => route.abort()));
 }

@@ -1,6 +1,10 @@
 import type { NewCase } from '../../server/dev/control/types';
 import type { BrowserPhone } from '../support/browser/browserPhone';
-import type { PreviewTools } from '../support/browser/runWithPreview';
+import type { PreviewTools } from '../support/browser/test';
+import { openCase, openSyncedPhone } from './caseScenes';
+
+export const VISIT_NOTE =
+  'Twelve tents checked. Extinguisher missing at the kitchen tent.';
 
 /** Signs in a new coordinator, who may make every kind of write, and opens their one case, at Inspection. */
 export async function openSiteVisit(
@@ -19,9 +23,8 @@ export async function openSiteVisit(
     stage: 'Inspection',
     ...caseFields,
   });
-  const phone = await openPhone({ login: user.login });
-  await phone.page.getByText(/saved for offline/).waitFor();
-  await phone.press(new RegExp(reference));
+  const phone = await openSyncedPhone(openPhone, user.login);
+  await openCase(phone, reference);
   return { phone, user, caseId };
 }
 
@@ -32,15 +35,6 @@ export async function pressInOrder(
   for (const name of names) {
     await phone.press(name);
   }
-}
-
-/** Starts and ends on Case Detail. */
-export async function saveNote(phone: BrowserPhone): Promise<void> {
-  await phone.press('Add note');
-  await phone.page
-    .getByRole('textbox', { name: 'Note' })
-    .fill('Twelve tents checked. Extinguisher missing at the kitchen tent.');
-  await phone.press('Save note');
 }
 
 /** Starts and ends on Case Detail. */

@@ -1,6 +1,6 @@
 import type { ControlClient } from '../../server/dev/control/client';
 import type { BrowserPhone } from '../support/browser/browserPhone';
-import type { PreviewTools } from '../support/browser/runWithPreview';
+import type { PreviewTools } from '../support/browser/test';
 
 const LONG_PRESS_DURATION_MS = 1000;
 

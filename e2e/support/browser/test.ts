@@ -1,7 +1,16 @@
 import { test as baseTest } from '@playwright/test';
-import { openBrowserPhone } from './browserPhone';
-import type { PreviewTools } from './runWithPreview';
+import type { ControlClient } from '../../../server/dev/control/client';
+import {
+  openBrowserPhone,
+  type BrowserPhone,
+  type PhoneOptions,
+} from './browserPhone';
 import { startPreview, type Preview } from './startPreview';
+
+export interface PreviewTools {
+  crm: ControlClient;
+  openPhone(options?: PhoneOptions): Promise<BrowserPhone>;
+}
 
 export const test = baseTest.extend<PreviewTools, { preview: Preview }>({
   preview: [
