@@ -20,7 +20,7 @@ const CrashFallback = ({ resetErrorBoundary }: FallbackProps): ReactElement => {
       {navigation.canGoBack() && (
         <Button
           variant="soft"
-          label={t('common.crash.goBack')}
+          label={t('common.goBack')}
           onPress={navigation.goBack}
         />
       )}

@@ -34,7 +34,7 @@ export const STATUS_APPEARANCE: Record<CaseStatus, Appearance> = {
 };
 
 /** Bare glyphs for a tinted tile, where a chip's enclosed icons would nest two shapes. */
-export const STATUS_TILE_ICONS: Record<CaseStatus, IconName> = {
+const STATUS_TILE_ICONS: Record<CaseStatus, IconName> = {
   Open: 'play',
   OnHold: 'pause',
   AwaitingApplicant: 'hourglass-outline',

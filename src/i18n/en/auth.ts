@@ -35,7 +35,6 @@ export const auth = {
     loss: 'If you sign out now, {{work}} will be deleted from this phone.',
     caseLoss:
       'If you sign out now, {{work}} for {{caseTitle}} will be deleted from this phone.',
-    list: '{{others}} and {{last}}',
     work: {
       note_one: '{{count, number}} note',
       note_other: '{{count, number}} notes',

@@ -5,7 +5,6 @@ export const caseDetail = {
     title: 'Case no longer available',
     message: 'It may have been reassigned, or removed from the case system.',
   },
-  goBack: 'Go back',
   overdue: 'Overdue',
   daysOverdue_one: '{{count, number}} day overdue',
   daysOverdue_other: '{{count, number}} days overdue',
@@ -87,7 +86,6 @@ export const caseDetail = {
       'Couldn’t save on this phone. Free up some storage, then try again.',
     saved: 'Change saved',
     closesCase: 'This closes the case. It cannot be changed afterwards.',
-    copied: 'Copied',
   },
   stage: {
     subtitle: '{{reference}} · now at {{stage}}',

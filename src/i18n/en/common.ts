@@ -5,8 +5,10 @@ export const common = {
   clear: 'Clear',
   clearSearch: 'Clear search',
   close: 'Close',
+  copied: 'Copied',
   discard: 'Discard',
   done: 'Done',
+  goBack: 'Go back',
   list: '{{leadingItems}} and {{lastItem}}',
   loading: 'Loading',
   openSettings: 'Open settings',
@@ -58,6 +60,5 @@ export const common = {
   crash: {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Your saved work is safe.',
-    goBack: 'Go back',
   },
 } as const;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CopyButton } from '../../components/cases/detail/CopyButton';
 import { NoteStatusLine } from '../../components/cases/notes/NoteStatusLine';
 import { useNoteForm } from '../../components/cases/notes/useNoteForm';
-import { ConfirmRemovalSheet } from '../../components/documents/ConfirmRemovalSheet';
 import {
   ActionBar,
   Button,
   Callout,
+  ConfirmRemovalSheet,
+  CopyButton,
   HeaderButton,
   IconButton,
   Screen,

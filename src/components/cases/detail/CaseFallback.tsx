@@ -34,7 +34,7 @@ export const CaseFallback = ({ query }: CaseFallbackProps): ReactElement => {
           tone="neutral"
           title={t('caseDetail.unavailable.title')}
           message={t('caseDetail.unavailable.message')}
-          action={{ label: t('caseDetail.goBack'), onPress: navigation.goBack }}
+          action={{ label: t('common.goBack'), onPress: navigation.goBack }}
         />
       );
   }

@@ -47,5 +47,3 @@ export function getEntryAppearance({
   }
   return KIND_APPEARANCE[kind];
 }
-
-export { STATUS_TILE_ICONS } from '../caseAppearance';

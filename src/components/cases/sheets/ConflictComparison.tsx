@@ -12,8 +12,7 @@ import {
 } from '../../../utils/conflicts';
 import { formatDateTime } from '../../../utils/formatDate';
 import { joinCaption } from '../../../utils/textDirection';
-import { ListCard, ListRow, UserText } from '../../ui';
-import { CopyButton } from '../detail/CopyButton';
+import { CopyButton, ListCard, ListRow, UserText } from '../../ui';
 import { ConflictRow } from './ConflictRow';
 
 interface ConflictComparisonProps {

@@ -82,7 +82,7 @@ export const StateChangeSheet = ({
             />
             <Button
               variant="soft"
-              label={t('caseDetail.goBack')}
+              label={t('common.goBack')}
               onPress={form.cancelConfirmation}
             />
           </>

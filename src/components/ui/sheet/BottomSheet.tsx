@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button } from '../Button';
-import { IconMessage } from '../IconMessage';
 import { useAnnouncement } from '../useAnnouncement';
+import { RemovalPrompt } from './RemovalPrompt';
 import { SheetBody, type SheetBodyProps } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
 import { SheetModal } from './SheetModal';
@@ -70,28 +69,14 @@ export const BottomSheet = ({
         <SheetBody {...bodyProps} />
       </View>
       {isPrompting && (
-        <SheetBody
-          footer={
-            <>
-              <Button
-                label={t('common.discardPrompt.keepEditing')}
-                onPress={() => setIsPrompting(false)}
-              />
-              <Button
-                variant="danger"
-                label={t('common.discard')}
-                onPress={onClose}
-              />
-            </>
-          }
-        >
-          <IconMessage
-            icon="trash-outline"
-            tone="danger"
-            title={t('common.discardPrompt.title')}
-            message={t('common.discardPrompt.message')}
-          />
-        </SheetBody>
+        <RemovalPrompt
+          title={t('common.discardPrompt.title')}
+          message={t('common.discardPrompt.message')}
+          keepLabel={t('common.discardPrompt.keepEditing')}
+          removeLabel={t('common.discard')}
+          onKeep={() => setIsPrompting(false)}
+          onRemove={onClose}
+        />
       )}
     </SheetModal>
   );

@@ -21,7 +21,7 @@ interface SheetModalProps {
   /** Returns whether the sheet closes. */
   onRequestClose(): boolean;
   /** Part of the drag area. */
-  header: ReactNode;
+  header?: ReactNode;
   children: ReactNode;
 }
 

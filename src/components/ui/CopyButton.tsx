@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../context/RuntimeContext';
-import { Button } from '../../ui';
+import { useServices } from '../../context/RuntimeContext';
+import { Button } from './Button';
 
 interface CopyButtonProps extends Omit<
   ComponentProps<typeof Button>,
@@ -24,7 +24,7 @@ export const CopyButton = ({
     <Button
       {...buttonProps}
       icon={isCopied ? 'checkmark' : 'copy-outline'}
-      label={isCopied ? t('caseDetail.form.copied') : label}
+      label={isCopied ? t('common.copied') : label}
       onPress={() => {
         system.copyText(text);
         setCopiedText(text);
