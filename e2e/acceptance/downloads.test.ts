@@ -120,6 +120,23 @@ describe('Save all for offline', () => {
     expect(phone.files.listStoredPaths()).toHaveLength(3);
   });
 
+  it('confirms success when a queued file was opened ahead of its turn', async () => {
+    const { app, phone } = await openDocuments({
+      documentCategories: ['Trade licence', 'Floor plan'],
+    });
+    const hold = phone.network.holdRequest(DOWNLOAD_REQUEST);
+    await app.press('Save all for offline');
+    await hold.waitUntilHeld();
+    await app.press(/Waiting to download/);
+    await waitUntil(() => phone.files.viewedFiles[0]);
+
+    hold.release();
+
+    expect(
+      await app.findByText(/^Files of .* saved for offline/),
+    ).toBeOnTheScreen();
+  });
+
   it('saves the other files when one fails, and says so', async () => {
     const { app, phone } = await openDocuments({
       documentCategories: THREE_CATEGORIES,

@@ -50,6 +50,18 @@ describe('file checks', () => {
     },
   );
 
+  it('keeps the rest of the selection if a file can be neither moved nor deleted', async () => {
+    const { app, phone } = await openUploadForSlot();
+    const error = new Error('ENOENT');
+    jest.spyOn(phone.files, 'importFile').mockRejectedValueOnce(error);
+    jest.spyOn(phone.files, 'deleteTemporaryFile').mockRejectedValueOnce(error);
+
+    await pickFiles({ app, phone }, createPdf(), createPdf());
+
+    expect(await app.findByText(/^File couldn’t be read/)).toBeOnTheScreen();
+    expect(await app.findControl('Upload 1 file')).toBeOnTheScreen();
+  });
+
   it('says so when the disk is full', async () => {
     const { app, phone } = await openUploadForSlot();
     jest

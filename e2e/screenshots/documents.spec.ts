@@ -1,7 +1,7 @@
-import type { Route } from '@playwright/test';
 import { test } from '../support/browser/test';
 import { createPdf } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { holdRequests, refreshCases } from './caseScenes';
 import { createLongNameTeam, LONG_FILE_NAME } from './longNames';
 import { limitBandwidth, openSiteVisit, pressInOrder } from './siteVisit';
 
@@ -74,9 +74,8 @@ test('Documents of a closed case', async ({ crm, openPhone }) => {
     },
   );
   await phone.press(/^Documents/);
-  await phone.setForeground(false);
   await crm.changeCase(caseId, { actorId: user.id, stage: 'Closed' });
-  await phone.setForeground(true);
+  await refreshCases(phone);
   await phone.page.getByText(/^This case is closed, so files/).waitFor();
 
   await captureScreen(phone, 'documents/closed');
@@ -85,15 +84,13 @@ test('Documents of a closed case', async ({ crm, openPhone }) => {
 test('Documents before they have loaded', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
-  const heldRoute = new Promise<Route>(resolve =>
-    page.route('**/stage-rules', resolve),
-  );
+  const abortRequests = await holdRequests(phone, '**/stage-rules');
   await page.goto(`${page.url()}?login=officer`);
   await phone.press('Sign in with work account');
   await pressInOrder(phone, /TL-2026-04817/, /^Documents/);
   await captureScreen(phone, 'documents/loading');
 
-  await (await heldRoute).abort();
+  await abortRequests();
   await page.getByText('Couldn’t load the documents').waitFor();
   await captureScreen(phone, 'documents/error');
 

@@ -1,13 +1,13 @@
-import type { Route } from '@playwright/test';
 import { test } from '../support/browser/test';
 import { createPdf } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { addNote, holdRequests, openSyncedPhone } from './caseScenes';
 import { createLongNameTeam, LONG_FILE_NAME } from './longNames';
 import {
   openSiteVisit,
   pressInOrder,
-  saveNote,
   submitPhoto,
+  VISIT_NOTE,
 } from './siteVisit';
 
 test('Settings with nothing to send', async ({ crm, openPhone }) => {
@@ -21,13 +21,11 @@ test('Settings with nothing to send', async ({ crm, openPhone }) => {
 
 test('Settings before its choices have loaded', async ({ openPhone }) => {
   const phone = await openPhone({ login: 'officer' });
-  const heldRoute = new Promise<Route>(resolve =>
-    phone.page.route('**/notification-prefs', resolve),
-  );
+  const abortRequests = await holdRequests(phone, '**/notification-prefs');
   await phone.press('Settings');
   await captureScreen(phone, 'settings/loading');
 
-  await (await heldRoute).abort();
+  await abortRequests();
   await phone.page.getByText('Couldn’t load your choices.').waitFor();
   await captureScreen(phone, 'settings/error');
 });
@@ -44,13 +42,12 @@ test('Settings offline', async ({ openPhone }) => {
 });
 
 test('Settings with unsent work and drafts', async ({ openPhone }) => {
-  const phone = await openPhone({ login: 'officer' });
-  await phone.page.getByText(/saved for offline/).waitFor();
+  const phone = await openSyncedPhone(openPhone, 'officer');
   await phone.press('Settings');
   await phone.page.getByRole('switch').first().waitFor();
   await phone.setAirplaneMode(true);
   await pressInOrder(phone, 'My Cases', /TL-2026-04902/);
-  await saveNote(phone);
+  await addNote(phone, VISIT_NOTE);
   await submitPhoto(phone);
   await pressInOrder(phone, 'Take photo', 'Shutter', 'Shutter', 'Close camera');
   await pressInOrder(phone, 'Back', 'Settings');
@@ -89,9 +86,8 @@ test('Settings with long names', async ({ crm, openPhone }) => {
 });
 
 test('Help and diagnostics', async ({ openPhone }) => {
-  const phone = await openPhone({ login: 'officer' });
+  const phone = await openSyncedPhone(openPhone, 'officer');
   const { page } = phone;
-  await page.getByText(/saved for offline/).waitFor();
   await pressInOrder(phone, 'Settings', 'Help and diagnostics');
   await page.getByText('Connected').waitFor();
   await captureScreen(phone, 'diagnostics/connected');

@@ -1,4 +1,5 @@
 import type { NewCase } from '../../server/dev/control/types';
+import type { SeedUser } from '../../server/dev/seed/types';
 import type { BrowserPhone } from '../support/browser/browserPhone';
 import type { PreviewTools } from '../support/browser/test';
 import { openCase, openSyncedPhone } from './caseScenes';
@@ -10,7 +11,7 @@ export const VISIT_NOTE =
 export async function openSiteVisit(
   { crm, openPhone }: PreviewTools,
   caseFields: Partial<NewCase> = {},
-) {
+): Promise<{ phone: BrowserPhone; user: SeedUser; caseId: string }> {
   const user = await crm.createUser({
     role: 'coordinator',
     displayName: 'Leila Mansour',

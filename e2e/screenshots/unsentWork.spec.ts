@@ -1,10 +1,11 @@
 import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
+import { addNote, holdRequests, refreshCases } from './caseScenes';
 import {
   openSiteVisit,
   pressInOrder,
-  saveNote,
   submitPhoto,
+  VISIT_NOTE,
 } from './siteVisit';
 
 const CHANGE_STATUS = ['Change status', /^On hold/, 'Set to On hold'];
@@ -18,13 +19,12 @@ test('Unsent work of each kind, offline', async ({ crm, openPhone }) => {
     teamId: user.teamId,
     displayName: 'Omar Haddad',
   });
-  await phone.setForeground(false);
   await Promise.all([
     phone.page.waitForResponse('**/team'),
-    phone.setForeground(true),
+    refreshCases(phone),
   ]);
   await phone.setAirplaneMode(true);
-  await saveNote(phone);
+  await addNote(phone, VISIT_NOTE);
   await submitPhoto(phone);
   await submitPhoto(phone);
   await pressInOrder(phone, ...CHANGE_STATUS, ...CHANGE_STAGE);
@@ -79,11 +79,11 @@ test('Unsent work while the case system is busy', async ({
     retryAfterSeconds: 90,
     target: 'commit',
   });
-  await saveNote(phone);
+  await addNote(phone, VISIT_NOTE);
   await pressInOrder(phone, ...OPEN_SETTINGS, /^Note, .*Next try/);
   await captureScreen(phone, 'unsent/retrying');
 
-  await phone.page.route('**/notes', () => {});
+  await holdRequests(phone, '**/notes');
   await phone.press('Retry');
   await captureScreen(phone, 'unsent/sending');
 });

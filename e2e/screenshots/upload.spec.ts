@@ -1,6 +1,7 @@
 import { test } from '../support/browser/test';
 import { createPdf, MEGABYTE, writeFixture } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { refreshCases } from './caseScenes';
 import { limitBandwidth, openSiteVisit, pressInOrder } from './siteVisit';
 
 const TAKE_THREE_PHOTOS = [
@@ -65,9 +66,8 @@ test('Upload preview of photos', async ({ crm, openPhone }) => {
   await captureScreen(phone, 'upload/remove-all');
 
   await phone.press('Keep files');
-  await phone.setForeground(false);
   await crm.changeCase(caseId, { actorId: user.id, stage: 'Decision' });
-  await phone.setForeground(true);
+  await refreshCases(phone);
   await phone.page.getByText(/^This case is at Decision/).waitFor();
   await captureScreen(phone, 'upload/blocked');
 });

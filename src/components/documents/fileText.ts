@@ -6,7 +6,8 @@ import {
   isolateDirection,
 } from '../../utils/textDirection';
 
-const MAX_UNBROKEN_LENGTH = 18;
+/** What a row fits on one line at the largest text size. */
+const MAX_UNBROKEN_LENGTH = 13;
 const NAME_HEAD_LENGTH = 26;
 const NAME_TAIL_LENGTH = 13;
 const LEFT_TO_RIGHT_MARK = '\u200e';

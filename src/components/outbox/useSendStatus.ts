@@ -18,10 +18,14 @@ export function useSendStatus(item: OutboxItem): {
   const retryAt = useAppSelector(({ sync }) =>
     status === 'retrying' ? sync.backoff?.retryAt : undefined,
   );
-  const [tickCount, countTick] = useReducer((count: number) => count + 1, 0);
+  const [tickCount, incrementTickCount] = useReducer(
+    (count: number) => count + 1,
+    0,
+  );
 
   useEffect(
-    () => (retryAt ? clock.startTimer(SECOND_MS, countTick) : undefined),
+    () =>
+      retryAt ? clock.startTimer(SECOND_MS, incrementTickCount) : undefined,
     [clock, retryAt, tickCount],
   );
 

@@ -10,7 +10,7 @@ import { SourceTiles } from '../../components/documents/upload/SourceTiles';
 import { UploadActionBar } from '../../components/documents/upload/UploadActionBar';
 import { UploadList } from '../../components/documents/upload/UploadList';
 import { useUploadBatch } from '../../components/documents/upload/useUploadBatch';
-import { WaitingBatches } from '../../components/documents/WaitingBatches';
+import { UnsubmittedBatches } from '../../components/documents/UnsubmittedBatches';
 import {
   Callout,
   EmptyState,
@@ -95,7 +95,10 @@ export const UploadScreen = ({
           />
         )}
         <ImportFailures caseId={caseId} />
-        <WaitingBatches files={batch.otherFiles} onSelect={batch.selectBatch} />
+        <UnsubmittedBatches
+          files={batch.otherFiles}
+          onSelect={batch.selectBatch}
+        />
       </UploadList>
       {caseView && rule && canUpload && (
         <>

@@ -80,7 +80,7 @@ async function classifyError(
 
 /** Stores offline copies of documents. It belongs to the session, so downloads outlive their screen. */
 export function createDownloader(context: SyncContext): Downloader {
-  const { store } = context;
+  const { services, store, userId } = context;
   const activeDownloads = new Map<string, ActiveDownload>();
 
   function startDownload(document: CaseDocument): ActiveDownload {
@@ -104,6 +104,17 @@ export function createDownloader(context: SyncContext): Downloader {
       .outcome;
   }
 
+  /** A document leaves the queue when it is cancelled, or saved ahead of its turn. */
+  async function saveIfQueued(
+    document: CaseDocument,
+  ): Promise<DownloadOutcome> {
+    if (document.id in store.getState().downloads) {
+      return saveDocument(document);
+    }
+    const path = getDocumentFilePath(userId, document);
+    return (await services.files.hasFile(path)) ? 'saved' : 'cancelled';
+  }
+
   return {
     saveDocument,
 
@@ -111,8 +122,7 @@ export function createDownloader(context: SyncContext): Downloader {
       store.dispatch(downloadsQueued(documents.map(({ id }) => id)));
       const outcomes: DownloadOutcome[] = [];
       for (const document of documents) {
-        const isQueued = document.id in store.getState().downloads;
-        outcomes.push(isQueued ? await saveDocument(document) : 'cancelled');
+        outcomes.push(await saveIfQueued(document));
       }
       return outcomes;
     },

@@ -16,7 +16,7 @@ import { UploadItemRow } from '../UploadItemRow';
 import { UploadItemSheets, type ItemRequest } from '../UploadItemSheets';
 import { useStoredPaths } from '../useStoredPaths';
 import { useUnsubmittedFiles } from '../useUnsubmittedFiles';
-import { WaitingBatches } from '../WaitingBatches';
+import { UnsubmittedBatches } from '../UnsubmittedBatches';
 import { formatUploadBlocker } from '../fileText';
 import { DocumentRow } from './DocumentRow';
 import {
@@ -121,7 +121,7 @@ export const DocumentList = ({
               caseView={caseView}
               requiredCategories={requiredCategories}
             />
-            <WaitingBatches files={unsubmittedFiles} onSelect={onUpload} />
+            <UnsubmittedBatches files={unsubmittedFiles} onSelect={onUpload} />
           </View>
         }
         ListEmptyComponent={

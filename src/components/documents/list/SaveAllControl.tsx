@@ -104,5 +104,5 @@ export const SaveAllControl = ({
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   // The touch target overflows, so that it takes the height of one line.
-  button: { marginVertical: -13 },
+  button: { marginVertical: -13, paddingVertical: 13 },
 });

@@ -24,11 +24,12 @@ export function useDocumentOpener(): (document: CaseDocument) => Promise<void> {
           tone: 'error',
         });
       }
-      const isAwaited =
+      const shouldOpenViewer =
+        outcome === 'saved' &&
         requestNumber === requestCount.current &&
         navigation.isFocused() &&
         services.lifecycle.isForeground();
-      if (outcome === 'saved' && isAwaited) {
+      if (shouldOpenViewer) {
         await viewFile({
           ...document,
           path: getDocumentFilePath(userId, document),

@@ -1,12 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
 import type { StageRule } from '../../../types/api';
 import type { CaseDetailView } from '../../../types/outbox';
 import {
   listDocumentSlots,
   type SlotState,
 } from '../../../utils/documentSlots';
-import { BottomSheet, ListCard, OptionRow, Section } from '../../ui';
+import {
+  BottomSheet,
+  ListCard,
+  OptionRow,
+  Section,
+  useIsCompactLayout,
+} from '../../ui';
 import { SlotChip } from '../SlotChip';
 
 interface CategorySheetProps {
@@ -27,6 +35,7 @@ export const CategorySheet = ({
   onClose,
 }: CategorySheetProps): ReactElement => {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
 
   const renderGroup = (
     title: string,
@@ -39,13 +48,19 @@ export const CategorySheet = ({
             <OptionRow
               key={category}
               title={category}
-              trailing={state && <SlotChip state={state} />}
+              trailing={state && !isCompact && <SlotChip state={state} />}
               isSelected={category === selectedCategory}
               onPress={() => {
                 onSelect(category);
                 onClose();
               }}
-            />
+            >
+              {state && isCompact && (
+                <View style={styles.chipRow}>
+                  <SlotChip state={state} />
+                </View>
+              )}
+            </OptionRow>
           ))}
         </ListCard>
       </Section>
@@ -68,3 +83,7 @@ export const CategorySheet = ({
     </BottomSheet>
   );
 };
+
+const styles = StyleSheet.create({
+  chipRow: { flexDirection: 'row', marginTop: spacing.xs },
+});

@@ -4,16 +4,16 @@ import type { UnsubmittedFile } from '../../sync/files/uploadBatch';
 import { IconTile, ListCard, ListRow } from '../ui';
 import { joinDetails } from './fileText';
 
-interface WaitingBatchesProps {
+interface UnsubmittedBatchesProps {
   files: UnsubmittedFile[];
   onSelect(category: string | null): void;
 }
 
 /** One row for each category that has files which the user has not submitted. */
-export const WaitingBatches = ({
+export const UnsubmittedBatches = ({
   files,
   onSelect,
-}: WaitingBatchesProps): ReactElement | null => {
+}: UnsubmittedBatchesProps): ReactElement | null => {
   const { t } = useTranslation();
   const categories = [...new Set(files.map(file => file.category))];
   const hint = t('caseDetail.unsent.uploadDraftsHint');
