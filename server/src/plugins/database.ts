@@ -13,6 +13,12 @@ declare module 'fastify' {
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
 
+/** Without it, an instance whose host dies inside a transaction keeps its locks until TCP times out. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 8000;
+
+/** With the usual system default, a half-open LISTEN connection is detected after 2 hours. */
+const KEEP_ALIVE_DELAY_MS = 30_000;
+
 export const databasePlugin = fastifyPlugin(async app => {
   app.decorate('db', drizzle(createPool(app, app.config.databasePoolSize)));
 });
@@ -24,7 +30,9 @@ export function createPool(app: FastifyInstance, poolSize: number): pg.Pool {
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
 
   // An `error` event without a listener ends the process. The pool emits it

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import {
   createDatabaseIfMissing,
@@ -6,7 +7,10 @@ import {
   generateDatabaseUrl,
 } from '../../dev/databases.ts';
 import { sessions } from '../../src/auth/tables.ts';
-import { runTransaction } from '../../src/db/database.ts';
+import {
+  acquireTransactionLock,
+  runTransaction,
+} from '../../src/db/database.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { getCases, postRefresh } from '../auth/requests.ts';
 import {
@@ -82,6 +86,27 @@ describe('runTransaction', () => {
 
     expect((await db.execute(sql`select 1`)).rowCount).toBe(1);
   });
+});
+
+describe('acquireTransactionLock', () => {
+  it(
+    'succeeds after the instance that holds the lock stops responding',
+    { timeout: 60_000 },
+    async () => {
+      const stalledClient = await app.db.$client.connect();
+      onTestFinished(() => stalledClient.release(true));
+      await stalledClient.query('begin');
+      await acquireTransactionLock(drizzle(stalledClient), 'test');
+
+      const acquireLock = () =>
+        runTransaction(app.db, async transaction => {
+          await acquireTransactionLock(transaction, 'test');
+          return 'acquired';
+        });
+
+      await expect.poll(acquireLock, { timeout: 40_000 }).toBe('acquired');
+    },
+  );
 });
 
 describe('migrateDatabase', () => {

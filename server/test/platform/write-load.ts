@@ -21,6 +21,8 @@ export function startWriteLoad(
   let baseRowVersion = testCase.rowVersion;
   let requestCount = 0;
   let isStopping = false;
+  const controller = new AbortController();
+  onTestFinished(() => controller.abort());
 
   async function sendRequest(path: string, key: string, body: object) {
     const serverUrl = serverUrls[requestCount++ % serverUrls.length];
@@ -74,8 +76,6 @@ export function startWriteLoad(
     return completion;
   }
 
-  const controller = new AbortController();
-  onTestFinished(() => controller.abort());
   const completion = runUntilStopped();
   return load;
 }
