@@ -12,6 +12,13 @@ export const READ_HEADERS = {
   Prefer: `odata.include-annotations="${FORMATTED_VALUE_ANNOTATION}"`,
 };
 
+/** The headers of every HTTP request, except `Authorization`. */
+export const REQUEST_HEADERS = {
+  ...READ_HEADERS,
+  'OData-MaxVersion': '4.0',
+  'OData-Version': '4.0',
+};
+
 const GUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const MIN_TIMESTAMP_MS = Date.parse('1753-01-01T00:00:00Z');
 const MAX_TIMESTAMP_MS = Date.parse('9999-12-30T23:59:59Z');

@@ -1,7 +1,7 @@
 import { Pool, type Dispatcher } from 'undici';
 import { HttpError } from '../http/errors.ts';
 import { formatBatch, parseBatchResponse, type Batch } from './batch.ts';
-import { API_PATH, READ_HEADERS } from './odata.ts';
+import { API_PATH, REQUEST_HEADERS } from './odata.ts';
 import type { CrmResponse } from './responses.ts';
 
 const MAX_CONNECTIONS = 128;
@@ -90,10 +90,8 @@ function createWebApi(
   signal: AbortSignal,
 ): WebApi {
   const headers = {
-    ...READ_HEADERS,
     Authorization: `Bearer ${accessToken}`,
-    'OData-MaxVersion': '4.0',
-    'OData-Version': '4.0',
+    ...REQUEST_HEADERS,
   };
   return {
     sendQuery: query =>
