@@ -1,5 +1,9 @@
 import { fireEvent } from '@testing-library/react-native';
-import { expectTitles, getDueAt, openMyCases } from '../support/jest/myCases';
+import {
+  expectTitles,
+  getTimestamp,
+  openMyCases,
+} from '../support/jest/myCases';
 
 async function applyFilter(app, filterName, optionName) {
   await app.press(filterName);
@@ -41,8 +45,8 @@ describe('filters', () => {
 
   it('filters overdue cases', async () => {
     const { app } = await openMyCases(
-      { title: 'Hostel', dueAt: getDueAt(-2) },
-      { title: 'Campsite', dueAt: getDueAt(2) },
+      { title: 'Hostel', dueAt: getTimestamp(-2) },
+      { title: 'Campsite', dueAt: getTimestamp(2) },
     );
 
     await applyFilter(app, 'Due', 'Overdue');
@@ -52,14 +56,14 @@ describe('filters', () => {
 
   it('filters by a range from the date picker', async () => {
     const { app } = await openMyCases(
-      { title: 'Early', dueAt: getDueAt(2) },
-      { title: 'Within', dueAt: getDueAt(10) },
-      { title: 'Late', dueAt: getDueAt(20) },
+      { title: 'Early', dueAt: getTimestamp(2) },
+      { title: 'Within', dueAt: getTimestamp(10) },
+      { title: 'Late', dueAt: getTimestamp(20) },
     );
     await app.press('Due');
 
-    await selectDate(app, 'From', getDueAt(8));
-    await selectDate(app, 'To', getDueAt(12));
+    await selectDate(app, 'From', getTimestamp(8));
+    await selectDate(app, 'To', getTimestamp(12));
     await app.press('Done');
 
     await expectTitles(app, ['Within']);
@@ -77,7 +81,10 @@ describe('filters', () => {
   });
 
   it('sorts by last update', async () => {
-    const { app } = await openMyCases({ dueAt: getDueAt(-2) }, { dueAt: null });
+    const { app } = await openMyCases(
+      { dueAt: getTimestamp(-2) },
+      { dueAt: null },
+    );
 
     await app.press('Sort by: Due date');
     await app.press('Last updated');
@@ -113,6 +120,22 @@ describe('closed cases', () => {
     await applyFilter(app, filterName, optionName);
 
     await expectTitles(app, ['Cottage']);
+  });
+
+  it('lists the most recently updated first', async () => {
+    const { app } = await openMyCases(
+      {
+        ...closedFields,
+        title: 'Old',
+        dueAt: getTimestamp(-90),
+        modifiedOn: getTimestamp(-90),
+      },
+      { ...closedFields, title: 'Recent', dueAt: getTimestamp(-2) },
+    );
+
+    await app.press('Show closed cases');
+
+    await expectTitles(app, ['Recent', 'Old']);
   });
 
   it('reaches them from an empty list', async () => {

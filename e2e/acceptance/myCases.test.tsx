@@ -5,16 +5,20 @@ import {
   renderApp,
   signInAs,
 } from '../support';
-import { expectTitles, getDueAt, openMyCases } from '../support/jest/myCases';
+import {
+  expectTitles,
+  getTimestamp,
+  openMyCases,
+} from '../support/jest/myCases';
 import { enqueueNote } from '../support/phone/runtimeAccess';
 
 describe('the list', () => {
   it('groups cases by due date', async () => {
     const { app } = await openMyCases(
-      { dueAt: getDueAt(3) },
+      { dueAt: getTimestamp(3) },
       { dueAt: null },
-      { dueAt: getDueAt(-2) },
-      { dueAt: getDueAt(4) },
+      { dueAt: getTimestamp(-2) },
+      { dueAt: getTimestamp(4) },
     );
 
     const headings = app

@@ -17,7 +17,7 @@ interface OpenedList {
   cases: CaseDetail[];
 }
 
-export function getDueAt(dayOffset: number): string {
+export function getTimestamp(dayOffset: number): string {
   return new Date(Date.now() + dayOffset * DAY_MS).toISOString();
 }
 

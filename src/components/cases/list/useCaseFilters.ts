@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { CaseListParams } from '../../../types/api';
 import {
   DEFAULT_FILTERS,
@@ -19,12 +19,16 @@ interface CaseFilterState {
 
 export function useCaseFilters(): CaseFilterState {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const updateFilters = useCallback(
+    (changes: Partial<CaseFilters>) =>
+      setFilters(current => ({ ...current, ...changes })),
+    [],
+  );
 
   return {
     filters,
     isFiltered: hasActiveFilters(filters),
-    updateFilters: changes =>
-      setFilters(current => ({ ...current, ...changes })),
+    updateFilters,
     clearFilters: () =>
       setFilters(({ sort }) => ({ ...DEFAULT_FILTERS, sort })),
   };

@@ -28,8 +28,11 @@ export function useCaseSections(
   const { sort } = deferredFilters;
   const params = useCaseListParams(deferredFilters, now);
   const includesClosed = params.stage?.includes('Closed') ?? false;
+  // Sorting by due date would list the most recently closed cases last.
   const serverList = useCaseList(
-    includesClosed ? { ...params, scope: 'mine', stage: ['Closed'] } : {},
+    includesClosed
+      ? { ...params, scope: 'mine', stage: ['Closed'], sort: 'modifiedOn' }
+      : {},
     { enabled: includesClosed },
   );
   const closedList = includesClosed ? serverList : undefined;
