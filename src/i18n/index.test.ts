@@ -21,7 +21,7 @@ describe('translations', () => {
         leadingItems: 'عمر',
         lastItem: '2 others',
       }),
-    ).toBe('\u2068عمر\u2069 and 2 others');
+    ).toBe('\u200e\u2068عمر\u2069 and 2 others');
   });
 
   it.each([

@@ -16,7 +16,7 @@ describe('getTextDirectionStyle', () => {
 describe('joinCaption', () => {
   it.each([
     ['Omar Haddad', 'Omar Haddad · 6 Jan'],
-    ['عمر حداد', '\u2068عمر حداد\u2069 · 6 Jan'],
+    ['عمر حداد', '\u200e\u2068عمر حداد\u2069 · 6 Jan'],
   ])('keeps the date after "%s"', (name, expected) => {
     expect(joinCaption(name, '6 Jan')).toBe(expected);
   });

@@ -11,13 +11,15 @@ const STARTS_WITH_RTL_LETTER = new RegExp(
 );
 const RTL_LETTER = new RegExp(`[${RTL_LETTERS}]`);
 
+const LEFT_TO_RIGHT_MARK = '\u200e';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Prevents right-to-left letters in `text` from reordering the words and digits around it. */
 export function isolateDirection(text: string): string {
+  // The mark keeps the line left-to-right when `text` starts it.
   return RTL_LETTER.test(text)
-    ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
+    ? `${LEFT_TO_RIGHT_MARK}${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
     : text;
 }
 

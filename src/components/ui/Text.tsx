@@ -42,7 +42,7 @@ export const Text = ({
         typography[variant],
         { color: colors[color] },
         weight && { fontWeight: fontWeights[weight] },
-        isCentered && styles.centered,
+        isCentered ? styles.centered : styles.start,
         style,
       ]}
       {...textProps}
@@ -66,5 +66,6 @@ export const UserText = ({
 );
 
 const styles = StyleSheet.create({
+  start: { textAlign: 'left' },
   centered: { textAlign: 'center' },
 });
