@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingStart: spacing.md,
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   name: { marginTop: 20, marginBottom: spacing.xs },
   tagline: { fontSize: 19, lineHeight: 27 },

@@ -1,14 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  ActionBar,
-  Button,
-  Callout,
-  Screen,
-  ScrollBody,
-  Text,
-} from '../../components/ui';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ActionBar, Button, Callout, Screen, Text } from '../../components/ui';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectOutboxItems } from '../../store/selectors';
 import { spacing } from '../../theme';
@@ -25,7 +18,7 @@ export const SignInScreen = (): ReactElement => {
 
   return (
     <Screen>
-      <ScrollBody>
+      <ScrollView contentContainerStyle={styles.content}>
         <Introduction areFeaturesShown={!isExpired} />
         {isExpired && (
           <Callout
@@ -41,7 +34,7 @@ export const SignInScreen = (): ReactElement => {
             }
           />
         )}
-      </ScrollBody>
+      </ScrollView>
       <ActionBar isTransparent>
         <SignInProblem hasFailed={status === 'failed'} />
         <Button
@@ -64,5 +57,6 @@ export const SignInScreen = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   footnote: { marginTop: spacing.xs },
 });
