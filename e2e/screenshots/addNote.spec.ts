@@ -1,6 +1,11 @@
 import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
-import { openCase, openNewCase, openSyncedPhone } from './caseScenes';
+import {
+  openCase,
+  openNewCase,
+  openSyncedPhone,
+  refreshCases,
+} from './caseScenes';
 import { createLongNameTeam } from './longNames';
 
 const NOTE = 'Twelve rooms checked. Extinguisher missing in the kitchen. ';
@@ -42,4 +47,15 @@ test('Add note that is too long', async ({ crm, openPhone }) => {
   await phone.page.getByRole('textbox').fill(NOTE.repeat(35));
 
   await captureScreen(phone, 'add-note/too-long');
+});
+
+test('Add note while the case is closed', async ({ crm, openPhone }) => {
+  const { phone, user, caseDetail } = await openNewCase({ crm, openPhone });
+  await phone.press('Add note');
+  await phone.page.getByRole('textbox').fill(NOTE);
+  await crm.changeCase(caseDetail.id, { actorId: user.id, stage: 'Closed' });
+  await refreshCases(phone);
+  await phone.page.getByText('Copy text').waitFor();
+
+  await captureScreen(phone, 'add-note/closed');
 });

@@ -53,3 +53,28 @@ test('Case Detail with long names', async ({ crm, openPhone }) => {
   await scrollToTimeline(phone);
   await captureScreen(phone, 'case-detail/long-names-timeline');
 });
+
+test('Case with Arabic names', async ({ crm, openPhone }) => {
+  const { id: ownerId, teamId } = await crm.createUser({
+    role: 'officer',
+    displayName: 'ليلى منصور',
+  });
+  const { login } = await crm.createUser({ role: 'manager', teamId });
+  const { reference } = await crm.createCase({
+    teamId,
+    ownerId,
+    reference: 'TL-2026-05121',
+    title: 'تجديد رخصة فندق الميناء',
+    applicantName: 'شركة الميناء للضيافة (ذ.م.م)',
+    premisesAddress: '14 شارع الكورنيش، المدينة القديمة',
+    notes: ['مخارج الطوارئ واضحة، وسجل النزلاء محدّث.'],
+  });
+  const phone = await openSyncedPhone(openPhone, login);
+  await phone.press('Team Queue');
+  await phone.press(/^Whole team/);
+  await phone.page.getByText(reference).waitFor();
+  await captureScreen(phone, 'case-detail/arabic-card');
+
+  await openCase(phone, reference);
+  await captureScreen(phone, 'case-detail/arabic');
+});

@@ -1,4 +1,3 @@
-import type { Route } from '@playwright/test';
 import type { NewCase } from '../../server/dev/control/types';
 import type { BrowserPhone } from '../support/browser/browserPhone';
 import type { PreviewTools } from '../support/browser/test';
@@ -75,9 +74,10 @@ export async function scrollToTimeline({ page }: BrowserPhone): Promise<void> {
 /** Leaves the requests that match `urlPattern` unanswered, and returns a function that aborts them. */
 export async function holdRequests(
   { page }: BrowserPhone,
-  urlPattern: string,
-): Promise<() => Promise<unknown>> {
-  const routes: Route[] = [];
-  await page.route(urlPattern, route => routes.push(route));
-  return () => Promise.all(routes.map(route => route.abort()));
+  urlPattern: string | RegExp,
+): Promise<() => void> {
+  let abortRequests = (): void => {};
+  const aborted = new Promise<void>(resolve => (abortRequests = resolve));
+  await page.route(urlPattern, route => aborted.then(() => route.abort()));
+  return abortRequests;
 }

@@ -2,6 +2,7 @@ import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
 import {
   addNote,
+  holdRequests,
   openCase,
   openNewCase,
   openSyncedPhone,
@@ -13,15 +14,12 @@ const NOTE = 'Twelve rooms checked. Extinguisher missing in the kitchen.';
 test('Case Detail before the first load', async ({ openPhone }) => {
   const phone = await openSyncedPhone(openPhone, 'coordinator');
   const { page } = phone;
-  let abortRequest;
-  await page.route('**/api/cases/*', route => {
-    abortRequest = () => route.abort();
-  });
+  const abortRequests = await holdRequests(phone, '**/api/cases/*');
   await phone.press('Team Queue');
   await page.getByRole('button', { name: /TL-/ }).first().click();
   await captureScreen(phone, 'case-states/loading');
 
-  await abortRequest();
+  abortRequests();
   await page.getByText('Couldn’t load this case').waitFor();
   await captureScreen(phone, 'case-states/error');
 
@@ -72,4 +70,27 @@ test('Case that is no longer available', async ({ crm, openPhone }) => {
   await phone.page.getByText('Case no longer available').waitFor();
 
   await captureScreen(phone, 'case-states/unavailable');
+});
+
+test('Case Detail without stage rules', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await page.goto(new URL('/?login=officer', page.url()).href);
+  await page.route('**/api/stage-rules', route => route.abort());
+  await phone.press('Sign in with work account');
+  await openCase(phone, 'TL-2026-04902');
+  await page.getByText('Couldn’t load the actions').waitFor();
+
+  await captureScreen(phone, 'case-states/no-rules');
+});
+
+test('Error boundary', async ({ openPhone }) => {
+  const phone = await openSyncedPhone(openPhone, 'officer');
+  const { page } = phone;
+  await page.evaluate('Array.prototype.at = undefined');
+  await phone.press(/TL-2026-04902/);
+  await page.getByText('Something went wrong').waitFor();
+
+  // React logs every error that a boundary catches.
+  await captureScreen({ ...phone, consoleErrors: [] }, 'case-states/crash');
 });

@@ -6,7 +6,6 @@ import { createLongNameTeam } from './longNames';
 
 const OFFICE_CHANGES = {
   'changed-in-crm': { stage: 'Review' },
-  'other-details': { dueAt: new Date().toISOString() },
   'already-applied': { status: 'OnHold' },
   closed: { stage: 'Closed', status: 'Withdrawn' },
 } as const;
@@ -44,6 +43,19 @@ for (const [name, change] of Object.entries(OFFICE_CHANGES)) {
     await reconnectAndCapture(phone, name);
   });
 }
+
+test('Conflict over other details', async ({ crm, openPhone }) => {
+  const { phone, user } = await openNewCase({ crm, openPhone });
+  await queueStatusChange(phone);
+  await crm.addFault({
+    kind: 'status',
+    statusCode: 412,
+    target: 'commit',
+    userId: user.id,
+  });
+
+  await reconnectAndCapture(phone, 'other-details');
+});
 
 test('Conflict with a named colleague', async ({ crm, openPhone }) => {
   const { phone, colleague, caseDetail } = await openNewCase({

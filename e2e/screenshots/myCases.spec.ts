@@ -2,12 +2,15 @@ import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
 import {
   addNote,
+  holdRequests,
   openCase,
   openNewCase,
   openSyncedPhone,
   refreshCases,
 } from './caseScenes';
 import { createLongNameTeam } from './longNames';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 for (const login of ['officer', 'officer-empty', 'coordinator', 'manager']) {
   test(`My Cases of ${login}`, async ({ openPhone }) => {
@@ -28,15 +31,12 @@ test('My Cases before the first load', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
   await page.goto(new URL('/?login=officer', page.url()).href);
-  let abortRequest;
-  await page.route('**/api/caseload*', route => {
-    abortRequest = () => route.abort();
-  });
+  const abortRequests = await holdRequests(phone, '**/api/caseload*');
   await phone.press('Sign in with work account');
   await page.getByText('Loading your cases').waitFor();
   await captureScreen(phone, 'my-cases/loading');
 
-  await abortRequest();
+  abortRequests();
   await page.getByText('Couldn’t load your cases').waitFor();
   await captureScreen(phone, 'my-cases/error');
 
@@ -65,4 +65,14 @@ test('My Cases offline', async ({ openPhone }) => {
   await phone.press('Back');
   await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'my-cases/pending');
+});
+
+test('My Cases after two days offline', async ({ openPhone }) => {
+  const phone = await openSyncedPhone(openPhone, 'officer');
+  await phone.setAirplaneMode(true);
+  await phone.page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+  await refreshCases(phone);
+  await phone.page.getByText('Saved on').waitFor();
+
+  await captureScreen(phone, 'my-cases/offline-dated');
 });

@@ -1,8 +1,12 @@
 import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
-import { addNote, openNewCase, refreshCases } from './caseScenes';
+import { addNote, holdRequests, openNewCase, refreshCases } from './caseScenes';
 
 const SIGN_IN = 'Sign in with work account';
+
+function createHeaders(): Record<string, string> {
+  return { 'x-server-time': String(Date.now()) };
+}
 
 test('Launch', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -36,17 +40,14 @@ test('Sign-in without an answer from the server', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
   await page.goto(new URL('/?login=officer', page.url()).href);
-  let abortRequest;
-  await page.route('**/auth/session', route => {
-    abortRequest = () => route.abort();
-  });
+  const abortRequests = await holdRequests(phone, '**/auth/session');
   await Promise.all([
     page.waitForRequest('**/auth/session'),
     phone.press(SIGN_IN),
   ]);
   await captureScreen(phone, 'sign-in/busy');
 
-  await abortRequest();
+  abortRequests();
   await page.getByText('Couldn’t sign you in').waitFor();
   await captureScreen(phone, 'sign-in/failed');
 });
@@ -60,10 +61,25 @@ test('Expired session with unsent work', async ({ crm, openPhone }) => {
   await phone.setAirplaneMode(false);
   await phone.page.getByText('Your session has expired').waitFor();
   await captureScreen(phone, 'sign-in/expired');
+});
 
+test('No access with unsent work', async ({ crm, openPhone }) => {
+  const { phone, user } = await openNewCase({ crm, openPhone });
+  await phone.setAirplaneMode(true);
+  await addNote(phone, 'Fire exits are clear.');
   await crm.setRole(user.id, null);
-  await phone.press(SIGN_IN);
-  await phone.page.getByText('No access').waitFor();
+  // The role is read again when a 401 makes the app refresh its session.
+  await phone.page.route('**/notes', route =>
+    route.fulfill({
+      headers: createHeaders(),
+      status: 401,
+      json: { code: 'unauthorized' },
+    }),
+  );
+  await phone.setAirplaneMode(false);
+  await phone.page.getByText('1 unsent change').waitFor();
+  await phone.page.getByText('Note saved').waitFor({ state: 'hidden' });
+
   await captureScreen(phone, 'sign-in/no-access-unsent');
 });
 
@@ -76,7 +92,7 @@ test('No access', async ({ openPhone }) => {
 
 test('Update required', async ({ crm, openPhone }) => {
   const { phone } = await openNewCase({ crm, openPhone });
-  const headers = { 'x-server-time': String(Date.now()) };
+  const headers = createHeaders();
   await phone.page.route('**/api/caseload*', route =>
     route.fulfill({ headers, status: 426, json: { code: 'update_required' } }),
   );
