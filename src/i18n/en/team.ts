@@ -3,8 +3,8 @@ export const team = {
   members: {
     search: 'Search team',
     self: '{{name}} (you)',
-    open: '{{total, number}} open',
-    overdue: '{{total, number}} overdue',
+    open: '{{total, number}}\u00a0open',
+    overdue: '{{total, number}}\u00a0overdue',
     workloadLabel:
       '{{name}}, {{openCount, number}} open, {{overdueCount, number}} overdue',
     currentOwner: 'Current owner',

@@ -1,14 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CaseFilterBar } from '../../components/cases/list/CaseFilterBar';
 import { AssignableCaseList } from '../../components/team/list/AssignableCaseList';
 import { CaseCountHeader } from '../../components/team/list/CaseCountHeader';
 import { SelectionHeader } from '../../components/team/list/SelectionHeader';
 import { useCaseSelection } from '../../components/team/list/useCaseSelection';
 import { useTeamCases } from '../../components/team/list/useTeamCases';
-import { OwnerFilter } from '../../components/team/queue/OwnerFilter';
 import { QueueFallback } from '../../components/team/queue/QueueFallback';
+import { QueueFilterBar } from '../../components/team/queue/QueueFilterBar';
 import { ScopeControl } from '../../components/team/queue/ScopeControl';
 import { useQueueFilters } from '../../components/team/queue/useQueueFilters';
 import { useScopeLists } from '../../components/team/queue/useScopeLists';
@@ -28,7 +27,6 @@ export const TeamQueueScreen = ({
   const scopeLists = useScopeLists();
   const list = useTeamCases(queue.params);
   const selection = useCaseSelection(list);
-  const isWholeTeam = queue.scope === 'team';
   const savedAt = list.updatedAt ?? scopeLists[queue.scope].updatedAt;
 
   useLayoutEffect(() => {
@@ -61,17 +59,15 @@ export const TeamQueueScreen = ({
         lists={scopeLists}
         onChange={queue.selectScope}
       />
-      <CaseFilterBar
+      <QueueFilterBar
+        scope={queue.scope}
         filters={queue.filters}
+        owner={queue.owner}
         now={now}
-        onChange={queue.updateFilters}
-        isSortHidden={selection.isActive}
-        isSearchHidden={selection.isActive && queue.filters.search === ''}
-      >
-        {isWholeTeam && (
-          <OwnerFilter owner={queue.owner} onChange={queue.selectOwner} />
-        )}
-      </CaseFilterBar>
+        isSelecting={selection.isActive}
+        onChangeFilters={queue.updateFilters}
+        onChangeOwner={queue.selectOwner}
+      />
       {(queue.isFiltered || selection.isActive) && (
         <CaseCountHeader list={list} selection={selection} />
       )}
@@ -79,7 +75,7 @@ export const TeamQueueScreen = ({
         list={list}
         selection={selection}
         now={now}
-        isOwnerShown={isWholeTeam}
+        isOwnerShown={queue.scope === 'team'}
         fallback={<QueueFallback list={list} queue={queue} />}
       />
     </Screen>

@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { layout, spacing } from '../../../theme';
-import { SectionHeader, type ButtonAction } from '../../ui';
+import { spacing } from '../../../theme';
+import { Button, Text, type ButtonAction } from '../../ui';
 import { MAX_SELECTED_COUNT, type CaseSelection } from './useCaseSelection';
 import type { TeamCases } from './useTeamCases';
 
@@ -43,29 +43,39 @@ export const CaseCountHeader = ({
 }: CaseCountHeaderProps): ReactElement | null => {
   const { t } = useTranslation();
   const { totalCount, isPlaceholderData } = list;
+  const hasButton = selection.isActive && !isPlaceholderData;
 
   if (!totalCount) {
     return null;
   }
   return (
-    <View style={[styles.header, selection.isActive && styles.touchable]}>
-      <SectionHeader
-        title={
-          isPlaceholderData
-            ? t('common.loading')
-            : t('common.caseCount', { count: totalCount })
-        }
-        action={
-          selection.isActive && !isPlaceholderData
-            ? getSelectAllAction(selection, totalCount, t)
-            : undefined
-        }
-      />
+    <View style={[styles.header, hasButton && styles.withButton]}>
+      <Text role="heading" variant="overline" color="textMuted">
+        {isPlaceholderData
+          ? t('common.loading')
+          : t('common.caseCount', { count: totalCount })}
+      </Text>
+      {hasButton && (
+        <Button
+          variant="link"
+          size="small"
+          {...getSelectAllAction(selection, totalCount, t)}
+        />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'center', paddingHorizontal: spacing.lg },
-  touchable: { minHeight: layout.minTouchSize, marginTop: -spacing.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg + 2,
+    paddingVertical: 7,
+  },
+  // The button's touch target provides the vertical padding.
+  withButton: { paddingVertical: 0, marginTop: -spacing.xs },
 });

@@ -48,12 +48,13 @@ export const PagedCaseList = ({
       ListFooterComponent={<NextPageFooter list={list} />}
       // Few mounted cards keep Select all cheap.
       windowSize={7}
-      style={list.isPlaceholderData && styles.outdated}
+      style={[styles.list, list.isPlaceholderData && styles.outdated]}
       {...scrollProps}
     />
   );
 };
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   outdated: { opacity: 0.6 },
 });

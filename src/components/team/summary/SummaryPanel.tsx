@@ -1,25 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
-import { useIsOnline } from '../../../hooks/storeHooks';
 import { radius, shadows, spacing } from '../../../theme';
-import { formatList } from '../../../utils/formatList';
-import {
-  IconButton,
-  IconTile,
-  ListRow,
-  ProgressBar,
-  Text,
-  useAnnouncement,
-  useBottomPadding,
-} from '../../ui';
-import {
-  describeProgress,
-  type AssignmentProgress,
-} from './assignmentProgress';
+import { useBottomPadding } from '../../ui';
+import type { AssignmentProgress } from './assignmentProgress';
 import { BlockedCaseRow } from './BlockedCaseRow';
+import { ProgressHeader } from './ProgressHeader';
 
 interface SummaryPanelProps {
   progress: AssignmentProgress;
@@ -32,20 +19,9 @@ export const SummaryPanel = ({
   onOpenItem,
   onDismiss,
 }: SummaryPanelProps): ReactElement => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
   const paddingBottom = useBottomPadding();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const { title, ...appearance } = describeProgress(progress, isOnline, t);
-  useAnnouncement(title);
-
-  const { assignedCount: assigned, totalCount: total } = progress;
-  const hasProgressBar = isOnline && progress.waitingCount > 0 && total > 1;
-  const progressText = t('team.summary.progress', { assigned, total });
-  const ownersText = t('team.summary.owners', {
-    names: formatList(progress.ownerNames, t),
-  });
 
   return (
     <View
@@ -55,51 +31,19 @@ export const SummaryPanel = ({
         !hasTabBar && { paddingBottom },
       ]}
     >
-      <ListRow
-        leading={<IconTile {...appearance} isRound />}
-        title={title}
-        titleWeight="semibold"
-        action={
-          // A cross would suggest that it cancels the assignments.
-          <IconButton
-            icon="chevron-down"
-            tone="neutral"
-            label={t('team.summary.dismiss')}
-            onPress={onDismiss}
-            style={styles.dismissButton}
-          />
-        }
-      >
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {ownersText}
-        </Text>
-      </ListRow>
-      {hasProgressBar && (
-        <View style={styles.progress}>
-          <ProgressBar
-            progress={assigned / total}
-            label={progressText}
-            style={styles.progressBar}
-          />
-          <Text
-            aria-hidden
-            variant="caption"
-            weight="medium"
-            color="textSecondary"
-            style={styles.progressText}
-          >
-            {progressText}
-          </Text>
-        </View>
-      )}
       <FlatList
         data={progress.blockingItems}
         renderItem={({ item }) => (
           <BlockedCaseRow item={item} onPress={() => onOpenItem(item.id)} />
         )}
+        // With large text, a fixed header would leave no room for the rows.
+        ListHeaderComponent={
+          <ProgressHeader progress={progress} onDismiss={onDismiss} />
+        }
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.rows}
+        style={styles.list}
+        contentContainerStyle={styles.content}
       />
     </View>
   );
@@ -107,23 +51,14 @@ export const SummaryPanel = ({
 
 const styles = StyleSheet.create({
   panel: {
+    flexShrink: 1,
     maxHeight: '36%',
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderTopStartRadius: radius.card,
     borderTopEndRadius: radius.card,
     boxShadow: shadows.floating,
   },
-  // Aligns the visible circle, not its larger touch target, with the gutter.
-  dismissButton: { marginEnd: -5 },
-  progress: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.sm,
-  },
-  progressBar: { flex: 1 },
-  progressText: { fontVariant: ['tabular-nums'] },
-  rows: { flexGrow: 0 },
+  list: { flexGrow: 0 },
+  content: { paddingHorizontal: spacing.lg },
 });
