@@ -1,4 +1,6 @@
-import { createUser, openNewCase, signInAs } from '../support';
+import { createUser, crm, openNewCase, signInAs } from '../support';
+import { openTab } from '../support/jest/team';
+import { waitUntilSynced } from '../support/phone/runtimeAccess';
 
 describe('roles', () => {
   it.each([
@@ -11,7 +13,7 @@ describe('roles', () => {
 
     expect(
       ['Team Queue', 'Dashboard'].filter(name =>
-        app.queryByRole('tab', { name }),
+        app.queryByRole('button', { name }),
       ),
     ).toEqual(expectedTabs);
   });
@@ -31,4 +33,19 @@ describe('roles', () => {
       );
     },
   );
+
+  it('closes a Dashboard list when its manager becomes an officer', async () => {
+    const manager = await createUser('manager');
+    const { app, phone } = await openTab(manager, 'Dashboard');
+    await app.press('Overdue, 0 cases');
+    await app.findByText('No cases here');
+    await waitUntilSynced(phone);
+    await crm.setRole(manager.id, 'officer');
+    await crm.expireAccessTokens(manager.id);
+
+    await app.pullToRefresh();
+
+    expect(await app.findControl('My Cases')).toBeSelected();
+    expect(app.queryByText('Dashboard')).toBeNull();
+  });
 });

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { UserSessionContext } from '../context/UserSessionContext';
+import { useAppSelector } from '../hooks/storeHooks';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { AddNoteScreen } from '../screens/cases/AddNoteScreen';
 import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
@@ -11,6 +12,7 @@ import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { UploadScreen } from '../screens/documents/UploadScreen';
 import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
 import { FilteredCasesScreen } from '../screens/team/FilteredCasesScreen';
+import { canViewDashboard } from '../utils/roles';
 import { renderScreenLayout } from './renderScreenLayout';
 import { renderStackLayout } from './renderStackLayout';
 import type { StackParamList } from './routes';
@@ -21,7 +23,8 @@ const Stack = createNativeStackNavigator<StackParamList>();
 export const SignedInNavigator = (): ReactElement | null => {
   const userSession = useRuntime().session.getUserSession();
   const isMotionReduced = useReducedMotion();
-  if (!userSession) {
+  const role = useAppSelector(state => state.session.profile?.role);
+  if (!userSession || !role) {
     return null;
   }
 
@@ -52,7 +55,12 @@ export const SignedInNavigator = (): ReactElement | null => {
             component={CameraScreen}
             options={formOptions}
           />
-          <Stack.Screen name="FilteredCases" component={FilteredCasesScreen} />
+          {canViewDashboard(role) && (
+            <Stack.Screen
+              name="FilteredCases"
+              component={FilteredCasesScreen}
+            />
+          )}
           <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         </Stack.Navigator>
       </QueryClientProvider>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { spacing } from '../theme';
 import type { TabParamList } from './routes';
@@ -23,7 +23,10 @@ export const TabBar = ({
 
   return (
     <Animated.View
-      role="tablist"
+      accessibilityRole={Platform.select({
+        ios: 'tabbar',
+        default: 'tablist',
+      } as const)}
       style={[
         styles.bar,
         {

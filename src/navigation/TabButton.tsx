@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable, useIsCompactLayout } from '../components/ui';
 import { useTheme } from '../context/ThemeContext';
 import { layout, spacing } from '../theme';
@@ -39,7 +39,8 @@ export const TabButton = ({
 
   return (
     <Touchable
-      role="tab"
+      // iOS has no tab trait; VoiceOver reads a button in a tab bar as a tab.
+      role={Platform.select({ ios: 'button', default: 'tab' } as const)}
       aria-selected={isSelected}
       aria-label={
         badgeCount > 0 ? t(badgeKey, { title, count: badgeCount }) : title
