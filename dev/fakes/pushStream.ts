@@ -5,7 +5,7 @@ import type { PushSource } from './push';
 
 const RECONNECT_DELAY_MS = 1000;
 
-export interface PushStream extends PushSource {
+interface PushStream extends PushSource {
   isConnected(): boolean;
 }
 

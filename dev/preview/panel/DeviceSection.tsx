@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PermissionStatus } from '../../../src/services/permissions';
+import type { FakePermission } from '../../fakes/permission';
 import type { PreviewDevice } from '../services/device';
 import { useObservable } from '../useObservable';
 import { Section } from './Section';
@@ -24,6 +25,16 @@ export const DeviceSection = ({
   const pushPermission = useObservable(device.push.permission);
   const cameraPermission = useObservable(device.cameraPermission);
 
+  /** On a phone the user leaves the app to change a permission, and the app reads it on return. */
+  function changePermission(
+    permission: FakePermission,
+    status: PermissionStatus,
+  ): void {
+    device.isForeground.setValue(false);
+    permission.setValue(status);
+    device.isForeground.setValue(true);
+  }
+
   return (
     <Section icon="phone-portrait-outline" title="Phone">
       <SwitchField label="Airplane mode" setting={device.isAirplaneMode} />
@@ -32,13 +43,13 @@ export const DeviceSection = ({
         label="Push permission"
         value={pushPermission}
         optionLabels={PERMISSION_LABELS}
-        onChange={device.push.permission.setValue}
+        onChange={status => changePermission(device.push.permission, status)}
       />
       <SelectField
         label="Camera permission"
         value={cameraPermission}
         optionLabels={PERMISSION_LABELS}
-        onChange={device.cameraPermission.setValue}
+        onChange={status => changePermission(device.cameraPermission, status)}
       />
       <button onClick={onRestart}>Restart app</button>
     </Section>

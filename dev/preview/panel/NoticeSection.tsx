@@ -22,7 +22,7 @@ export const NoticeSection = ({
 
   return (
     <Section icon="notifications-outline" title="Scripted notice">
-      <SelectField
+      <SelectField<NoticeEvent>
         label="Event"
         value={event}
         optionLabels={notifications.pushTitle}

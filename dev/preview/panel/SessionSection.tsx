@@ -21,7 +21,7 @@ export const SessionSection = ({ user }: SessionSectionProps): ReactElement => {
   const { result, runAction } = useCrmAction();
 
   function changeRole(role: Role | 'none'): void {
-    runAction('The role applies from the next request.', async () => {
+    runAction('The role applies from the next CRM request.', async () => {
       await crm.setRole(user.id, role === 'none' ? null : role);
       // The server reads the role when the app refreshes its session.
       await crm.expireAccessTokens(user.id);
@@ -29,13 +29,13 @@ export const SessionSection = ({ user }: SessionSectionProps): ReactElement => {
   }
 
   function expireSession(): void {
-    runAction('The next request refreshes the session.', () =>
+    runAction('The next CRM request refreshes the session.', () =>
       crm.expireAccessTokens(user.id),
     );
   }
 
   function forceSignIn(): void {
-    runAction('The next request returns to Sign-in.', () =>
+    runAction('The next CRM request returns to Sign-in.', () =>
       crm.revokeGrants(user.id),
     );
   }

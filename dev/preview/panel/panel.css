@@ -22,14 +22,16 @@ main {
 
 aside {
   flex: 0 1 660px;
-  height: min(100dvh, 760px);
+  height: min(100dvh, 844px);
   padding-top: 16px;
   overflow-y: auto;
 }
 
 .sections {
-  columns: 300px;
-  column-gap: 12px;
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(300px, 100%), 1fr));
+  gap: 12px;
+  padding-bottom: 12px;
 }
 
 header {
@@ -54,8 +56,7 @@ section {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-  break-inside: avoid;
-  margin-bottom: 12px;
+  align-content: start;
   padding: 16px;
   border: 1px solid var(--border);
   border-radius: 14px;
