@@ -1,9 +1,11 @@
+import { fireEvent } from '@testing-library/react-native';
 import { createCase, crm, pressTwice, waitForTimeline } from '../support';
 import {
   ASSIGN_TO_PRIYA,
   countOwnedCases,
   createCases,
   createTeam,
+  openSmallQueue,
   openTab,
   pressEach,
   putOnHoldInOffice,
@@ -31,6 +33,17 @@ describe('the Assign sheet', () => {
     expect(first).toHaveTextContent(/Priya Nair.*0 open/);
     expect(second).toHaveTextContent(/Omar Haddad \(you\).*1 open/);
     expect(third).toHaveTextContent(/Daniel Reid.*2 open · 2 overdue/);
+  });
+
+  it("opens from a card's screen reader action", async () => {
+    const { app } = await openSmallQueue();
+    await app.findControl('Select');
+    const card = await app.findControl(/^Lantern Hostel/);
+    const [{ name: actionName }] = card.props.accessibilityActions;
+
+    fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName } });
+
+    expect(await app.findByText('Assign case')).toBeOnTheScreen();
   });
 
   it('searches the team by name', async () => {

@@ -42,23 +42,6 @@ describe('a push in the foreground', () => {
     await expectCaseOpenedOnce(app, testCase);
   });
 
-  it('shares one banner and a few refreshes with 59 other assignments', async () => {
-    const recipient = await signInRecipient('granted');
-    const { app, phone, coordinator } = recipient;
-    const cases = await createCases(coordinator, 60, { ownerId: null });
-
-    await Promise.all(
-      cases.map(queuedCase => assignInOffice(queuedCase, recipient)),
-    );
-
-    await app.findByText('60 new notifications');
-    expect(app.getAllByLabelText('Dismiss')).toHaveLength(1);
-    await app.findByText(/^61 cases saved for offline/);
-    await app.findByLabelText('Notifications, 60 unread');
-    expect(phone.network.getRequests('GET /notices').length).toBeLessThan(15);
-    expect(phone.network.getRequests('GET /cases/')).toEqual([]);
-  });
-
   it('opens Notifications from a banner about several cases', async () => {
     const recipient = await signInRecipient('granted');
     const { app, phone } = recipient;
@@ -80,5 +63,36 @@ describe('a push in the foreground', () => {
     phone.push.deliver(createMessage(recipient, { event: 'stageChanged' }));
 
     expect(await app.findByText('Stage changed')).toBeOnTheScreen();
+  });
+});
+
+describe('sixty assignments in the foreground', () => {
+  async function receiveAssignments() {
+    const recipient = await signInRecipient('granted');
+    const cases = await createCases(recipient.coordinator, 60, {
+      ownerId: null,
+    });
+    await Promise.all(
+      cases.map(queuedCase => assignInOffice(queuedCase, recipient)),
+    );
+    return recipient;
+  }
+
+  it('share one banner', async () => {
+    const { app } = await receiveAssignments();
+
+    await app.findByText('60 new notifications');
+
+    expect(app.getAllByLabelText('Dismiss')).toHaveLength(1);
+  });
+
+  it('share a few refreshes', async () => {
+    const { app, phone } = await receiveAssignments();
+
+    await app.findByText(/^61 cases saved for offline/);
+    await app.findByLabelText('Notifications, 60 unread');
+
+    expect(phone.network.getRequests('GET /notices').length).toBeLessThan(15);
+    expect(phone.network.getRequests('GET /cases/')).toEqual([]);
   });
 });

@@ -16,7 +16,7 @@ describe('the permission prompt', () => {
     await phone.waitForPushConnection();
   });
 
-  it('remembers "Not now" after a restart, and the hint can still ask', async () => {
+  it('remembers "Not now" after a restart', async () => {
     const { app, phone } = await signInRecipient('undetermined');
     await app.press('Not now');
     await waitUntilSynced(phone);
@@ -26,8 +26,17 @@ describe('the permission prompt', () => {
     await app.press(NOTIFICATIONS_TAB);
     await app.findControl(/^Notifications are off/);
     expect(app.queryByText(PROMPT_TITLE)).toBeNull();
+  });
+
+  it('can be accepted from the hint after "Not now"', async () => {
+    const { app, phone } = await signInRecipient('undetermined');
+    await app.press('Not now');
+    await app.press(NOTIFICATIONS_TAB);
+
     await app.press(/^Notifications are off/);
+
     await phone.waitForPushConnection();
+    expect(phone.push.permission.getValue()).toBe('granted');
   });
 });
 
