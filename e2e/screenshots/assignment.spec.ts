@@ -1,12 +1,8 @@
 import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
+import { holdRequests } from './caseScenes';
 import { createLongNameTeam } from './longNames';
-import {
-  createSmallTeam,
-  holdRequests,
-  longPressFirstCase,
-  openTab,
-} from './teamScenes';
+import { createSmallTeam, longPressFirstCase, openTab } from './teamScenes';
 
 /** Stops before the last tap of assigning three cases to Priya Nair. */
 async function prepareAssignment({ crm, openPhone }) {
@@ -53,11 +49,25 @@ test('Assign with long names', async ({ crm, openPhone }) => {
   await captureScreen(phone, 'assignment/summary-offline');
 });
 
+test('Assign before the team has loaded', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.page.goto(new URL('/?login=coordinator', phone.page.url()).href);
+  const failRequests = await holdRequests(phone, '**/api/team');
+  await phone.press('Sign in with work account');
+  await phone.press('Team Queue');
+  await longPressFirstCase(phone);
+  await captureScreen(phone, 'assignment/loading');
+
+  failRequests();
+  await phone.page.getByText('Couldn’t load your team').waitFor();
+  await captureScreen(phone, 'assignment/error');
+});
+
 test('Assignment in progress', async ({ crm, openPhone }) => {
   const { phone, cases } = await prepareAssignment({ crm, openPhone });
   await holdRequests(phone, `**/${cases[2].id}/assign`);
   await phone.press('Assign to Priya Nair');
-  await phone.page.getByText('Assigning 3 cases').waitFor();
+  await phone.page.getByText('2 of 3').waitFor();
 
   await captureScreen(phone, 'assignment/summary-sending');
 });

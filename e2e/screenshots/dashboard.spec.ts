@@ -1,6 +1,7 @@
 import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
-import { holdRequests, openTab } from './teamScenes';
+import { holdRequests } from './caseScenes';
+import { openTab } from './teamScenes';
 
 const LIST_LABELS = {
   overdue: /^Overdue, /,

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
+import { holdRequests } from './caseScenes';
 import { createLongNameTeam } from './longNames';
-import { createSmallTeam, holdRequests, openTab } from './teamScenes';
+import { createSmallTeam, openTab } from './teamScenes';
 
 const TAB = /^Notifications(, \d+ unread)?$/;
 

@@ -1,7 +1,8 @@
 import { test } from '../support/browser/test';
 import { captureScreen } from './captureScreen';
+import { holdRequests } from './caseScenes';
 import { createLongNameTeam } from './longNames';
-import { holdRequests, openTab } from './teamScenes';
+import { openTab } from './teamScenes';
 
 test('Team Queue of a coordinator', async ({ openPhone }) => {
   const phone = await openTab(openPhone, 'coordinator', 'Team Queue');

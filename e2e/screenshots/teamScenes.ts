@@ -1,4 +1,7 @@
+import moment from 'moment';
 import type { ControlClient } from '../../server/dev/control/client';
+import type { SeedUser } from '../../server/dev/seed/types';
+import type { CaseDetail } from '../../src/types/api';
 import type { BrowserPhone } from '../support/browser/browserPhone';
 import type { PreviewTools } from '../support/browser/test';
 
@@ -10,8 +13,14 @@ const CASES = [
   ['Cliff Path Lodge renewal', 'Holiday home', 'Cliff Path, North Head'],
 ] as const;
 
-/** Creates a team with three unassigned cases, which a scene can change. */
-export async function createSmallTeam(crm: ControlClient) {
+interface SmallTeam {
+  manager: SeedUser;
+  officer: SeedUser;
+  cases: CaseDetail[];
+}
+
+/** Creates a team with three unassigned cases in due order, which a scene can change. */
+export async function createSmallTeam(crm: ControlClient): Promise<SmallTeam> {
   const manager = await crm.createUser({
     role: 'manager',
     displayName: 'Grace Okafor',
@@ -30,6 +39,9 @@ export async function createSmallTeam(crm: ControlClient) {
         title,
         licenceType,
         premisesAddress,
+        dueAt: moment()
+          .add(index + 1, 'weeks')
+          .toISOString(),
       }),
     ),
   );
@@ -54,16 +66,5 @@ export async function longPressFirstCase({
     .getByRole('button', { name: /TL-/ })
     .first()
     .click({ delay: LONG_PRESS_DURATION_MS });
-  await page.getByRole('radio').first().waitFor();
-}
-
-/** Holds the requests that match `urlPattern`. The returned function makes them fail. */
-export async function holdRequests(
-  { page }: BrowserPhone,
-  urlPattern: string | RegExp,
-): Promise<() => void> {
-  let failRequests = (): void => {};
-  const failure = new Promise<void>(resolve => (failRequests = resolve));
-  await page.route(urlPattern, route => failure.then(() => route.abort()));
-  return failRequests;
+  await page.getByRole('heading', { name: 'Assign case' }).waitFor();
 }
