@@ -1,5 +1,6 @@
 import type { UserSession } from '../../src/runtime/userSession';
 import { reloadCase } from '../../src/sync/cache/caseCache';
+import { isSentAutomatically } from '../../src/sync/outbox/itemRules';
 import type { OutboxItem } from '../../src/types/outbox';
 import {
   listOutboxItems,
@@ -55,6 +56,35 @@ async function resolveItem(
   }
 }
 
+/** Leaves transient failures alone, so that they depend on the automatic requeue. */
+async function resolveItems(context: CommandContext): Promise<void> {
+  await Promise.all(
+    listOutboxItems(context.user.phone)
+      .filter(item => !isSentAutomatically(item))
+      .map((item, index) => resolveItem(context, item, index)),
+  );
+}
+
+async function discardPendingItem(context: CommandContext): Promise<void> {
+  const pendingItems = listOutboxItems(context.user.phone).filter(
+    ({ state, mayBeSaved }) => state === 'pending' && !mayBeSaved,
+  );
+  const item = selectOption(pendingItems, context.selector);
+  if (item) {
+    await discardItem(context, item);
+  }
+}
+
+/** Does not wait for the response, so the read overlaps later writes. */
+function openCase({ session, team, selector }: CommandContext): void {
+  reloadCase(session, selectOption(team.cases, selector)!.initialCase.id);
+}
+
+export function resumeApp({ user }: CommandContext): void {
+  user.phone.setForeground(false);
+  user.phone.setForeground(true);
+}
+
 /** What users do between writes. None of these is a fault. */
 export const USER_COMMANDS: Command[] = [
   {
@@ -72,42 +102,8 @@ export const USER_COMMANDS: Command[] = [
     weight: 8,
     run: ({ user }) => user.phone.setAirplaneMode(false),
   },
-  {
-    name: 'return to the foreground',
-    weight: 3,
-    run: ({ user }) => {
-      user.phone.setForeground(false);
-      user.phone.setForeground(true);
-    },
-  },
-  {
-    name: 'open a case',
-    weight: 8,
-    run: ({ session, team, selector }) => {
-      reloadCase(session, selectOption(team.cases, selector)!.initialCase.id);
-    },
-  },
-  {
-    name: 'resolve failed and conflicting items',
-    weight: 20,
-    run: context =>
-      Promise.all(
-        listOutboxItems(context.user.phone)
-          .filter(({ state }) => state === 'failed' || state === 'conflict')
-          .map((item, index) => resolveItem(context, item, index)),
-      ),
-  },
-  {
-    name: 'discard an unsent item',
-    weight: 4,
-    run: context => {
-      const item = selectOption(
-        listOutboxItems(context.user.phone).filter(
-          ({ state, mayBeSaved }) => state === 'pending' && !mayBeSaved,
-        ),
-        context.selector,
-      );
-      return item && discardItem(context, item);
-    },
-  },
+  { name: 'resume the app', weight: 3, run: resumeApp },
+  { name: 'open a case', weight: 8, run: openCase },
+  { name: 'resolve rejections and conflicts', weight: 20, run: resolveItems },
+  { name: 'discard a pending item', weight: 4, run: discardPendingItem },
 ];

@@ -1,7 +1,12 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { FaultEffect } from '../../server/dev/control/types';
 import { listOutboxItems } from '../support/phone/runtimeAccess';
-import { discardItem, type Command, type CommandContext } from './commands';
+import {
+  discardItem,
+  resumeApp,
+  type Command,
+  type CommandContext,
+} from './commands';
 import { skipBackoff } from './drain';
 
 const ANY_REQUEST = '';
@@ -29,6 +34,47 @@ function createCrmFault(name: string, effect: FaultEffect): Command {
   };
 }
 
+function delayRead(context: CommandContext): void {
+  const { release } = context.user.phone.network.holdResponse('GET /case');
+  resumeApp(context);
+  setTimeout(release, context.selector % 200);
+}
+
+async function expireRequests(context: CommandContext): Promise<void> {
+  await delayFault(context);
+  context.user.phone.clock.advance(REQUEST_TIMEOUT_MS);
+}
+
+async function exhaustRetries({ user }: CommandContext): Promise<void> {
+  user.phone.network.failRequest(WRITE_REQUEST, 500, MAX_SEND_COUNT);
+  for (let sendCount = 0; sendCount < MAX_SEND_COUNT; sendCount += 1) {
+    await skipBackoff(user.phone);
+  }
+}
+
+async function cancelSend(context: CommandContext): Promise<void> {
+  await delayFault(context);
+  const item = listOutboxItems(context.user.phone).find(
+    ({ state, mayBeSaved }) => state === 'sending' || mayBeSaved,
+  );
+  if (item) {
+    await discardItem(context, item);
+  }
+}
+
+async function restartApp(context: CommandContext): Promise<void> {
+  const { user, team } = context;
+  await delayFault(context);
+  const isSending = listOutboxItems(user.phone).some(
+    ({ state }) => state === 'sending',
+  );
+  team.counts.addCount(
+    'Restarts',
+    isSending ? 'during a send' : 'between sends',
+  );
+  await user.phone.restart();
+}
+
 export const FAULTS: Command[] = [
   {
     name: 'dropped request',
@@ -40,34 +86,9 @@ export const FAULTS: Command[] = [
     weight: 4,
     run: ({ user }) => user.phone.network.dropResponse(ANY_REQUEST),
   },
-  {
-    name: 'delayed read',
-    weight: 2,
-    run: ({ user, selector }) => {
-      const { release } = user.phone.network.holdResponse('GET /case');
-      user.phone.setForeground(false);
-      user.phone.setForeground(true);
-      setTimeout(release, selector % 200);
-    },
-  },
-  {
-    name: 'timeout',
-    weight: 1,
-    run: async context => {
-      await delayFault(context);
-      context.user.phone.clock.advance(REQUEST_TIMEOUT_MS);
-    },
-  },
-  {
-    name: 'outage that exhausts the retries',
-    weight: 1,
-    run: async ({ user: { phone } }) => {
-      phone.network.failRequest(WRITE_REQUEST, 500, MAX_SEND_COUNT);
-      for (let sendCount = 0; sendCount < MAX_SEND_COUNT; sendCount += 1) {
-        await skipBackoff(phone);
-      }
-    },
-  },
+  { name: 'delayed read', weight: 2, run: delayRead },
+  { name: 'timeout', weight: 1, run: expireRequests },
+  { name: 'outage', weight: 1, run: exhaustRetries },
   {
     name: 'expired token',
     weight: 2,
@@ -89,31 +110,6 @@ export const FAULTS: Command[] = [
     run: ({ user, selector }) =>
       user.phone.clock.setSkew(((selector % 49) - 24) * HOUR_MS),
   },
-  {
-    name: 'cancelled send',
-    weight: 1,
-    run: async context => {
-      await delayFault(context);
-      const item = listOutboxItems(context.user.phone).find(
-        ({ state, mayBeSaved }) => state === 'sending' || mayBeSaved,
-      );
-      return item && discardItem(context, item);
-    },
-  },
-  {
-    name: 'restart',
-    weight: 3,
-    run: async context => {
-      const { phone } = context.user;
-      await delayFault(context);
-      const isSending = listOutboxItems(phone).some(
-        ({ state }) => state === 'sending',
-      );
-      context.team.counts.addCount(
-        'Restarts',
-        isSending ? 'during a send' : 'between sends',
-      );
-      await phone.restart();
-    },
-  },
+  { name: 'cancelled send', weight: 1, run: cancelSend },
+  { name: 'restart', weight: 3, run: restartApp },
 ];
