@@ -64,6 +64,21 @@ describe('the stored outbox', () => {
     expect(phone.network.getRequests('/notes')).toEqual([]);
   });
 
+  it('marks a write as possibly saved if the app is killed while sending it', async () => {
+    const { phone, caseId } = await createSyncedPhone();
+    const response = phone.network.holdResponse('/notes');
+    await enqueueNote(phone, caseId);
+    await response.waitUntilHeld();
+
+    phone.kill();
+    phone.setAirplaneMode(true);
+    await phone.restart();
+
+    expect(listOutboxItems(phone)).toMatchObject([
+      { state: 'pending', mayBeSaved: true },
+    ]);
+  });
+
   it('is sent even if storage can no longer be written', async () => {
     const { phone, caseId, itemId } = await createPhoneWithUnsentNote();
     phone.storage.failOperation('write');
