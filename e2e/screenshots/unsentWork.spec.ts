@@ -64,6 +64,7 @@ test('Unsent work after a colleague’s change', async ({ crm, openPhone }) => {
   await captureScreen(phone, 'unsent/failed');
 
   await phone.press('Discard');
+  await phone.page.getByText('Discard this file?').waitFor();
   await captureScreen(phone, 'unsent/discard');
 });
 

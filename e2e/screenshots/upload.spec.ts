@@ -57,6 +57,7 @@ test('Upload preview of photos', async ({ crm, openPhone }) => {
   await captureScreen(phone, 'upload/rename');
 
   await phone.press('Remove file');
+  await phone.page.getByText('Remove this file?').waitFor();
   await captureScreen(phone, 'upload/remove');
 
   await pressInOrder(phone, 'Keep file', 'Save name');

@@ -12,7 +12,7 @@ const GROUND_Y = 330;
 const CROPS = [
   { x: 0, y: 0, zoom: 1 },
   { x: 75, y: 160, zoom: 2 },
-  { x: 25, y: 40, zoom: 1.8 },
+  { x: 25, y: 26, zoom: 1.8 },
   { x: 125, y: 140, zoom: 1.75 },
 ];
 
