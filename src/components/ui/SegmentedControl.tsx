@@ -20,7 +20,7 @@ export const SegmentedControl = <Value extends string>({
 
   return (
     <View
-      role="tablist"
+      role="radiogroup"
       style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
     >
       {options.map(option => {
@@ -28,8 +28,8 @@ export const SegmentedControl = <Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            role="radio"
+            aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
