@@ -1,6 +1,7 @@
 import type { NewCase } from '../../server/dev/control/types';
 import type { BrowserPhone } from '../support/browser/browserPhone';
 import type { PreviewTools } from '../support/browser/test';
+import type { CaseTeam } from './longNames';
 
 export async function openSyncedPhone(
   openPhone: PreviewTools['openPhone'],
@@ -23,7 +24,7 @@ export async function openCase(
 export async function openNewCase(
   { crm, openPhone }: PreviewTools,
   caseFields: Partial<NewCase> = {},
-) {
+): Promise<CaseTeam & { phone: BrowserPhone }> {
   const user = await crm.createUser({
     role: 'officer',
     displayName: 'Leila Mansour',

@@ -1,6 +1,7 @@
 import type { ControlClient } from '../../server/dev/control/client';
 import type { NewCase } from '../../server/dev/control/types';
-import type { Role } from '../../src/types/api';
+import type { SeedUser } from '../../server/dev/seed/types';
+import type { CaseDetail, Role } from '../../src/types/api';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -18,12 +19,18 @@ export const LONG_CASE_FIELDS = {
     'East Wing and Garden Pavilion, 112-148 Queen Adelaide Esplanade, Llanfairpwllgwyngyll Marina Quarter, Port Alder',
 };
 
+export interface CaseTeam {
+  user: SeedUser;
+  colleague: SeedUser;
+  caseDetail: CaseDetail;
+}
+
 /** Creates a new team in which `user`, who has `role`, owns one overdue case at Review. `colleague` is a coordinator. */
 export async function createLongNameTeam(
   crm: ControlClient,
   role: Role,
   caseFields: Partial<NewCase> = {},
-) {
+): Promise<CaseTeam> {
   const user = await crm.createUser({
     role,
     displayName: 'Alexandra Konstantinopoulou-Featherstonehaugh',
