@@ -1,6 +1,7 @@
 import { refreshCache } from '../../src/sync/cache/refreshCache';
 import { crm, waitForTimeline, waitUntil } from '../support';
 import { createSyncedPhone } from '../support/jest/syncedPhone';
+import { exhaustRetries } from '../support/jest/unsentWork';
 import {
   enqueueNote,
   enqueueWrite,
@@ -13,13 +14,6 @@ import {
 const NOTE_REQUEST = /POST .*\/notes/;
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-
-async function exhaustRetries(phone) {
-  for (const delayMs of [2_000, 4_000, 8_000, 16_000, 32_000]) {
-    await phone.clock.fireTimer(delayMs);
-  }
-  await waitUntilSynced(phone);
-}
 
 describe('a write', () => {
   it('is recorded once, without a conflict, when its response is lost', async () => {
@@ -155,6 +149,7 @@ describe('retrying', () => {
 
     await enqueueNote(phone, caseId);
     await exhaustRetries(phone);
+    await waitUntilSynced(phone);
 
     expect(listOutboxItems(phone)).toMatchObject([{ state: 'failed' }]);
     expect(phone.network.getRequests(NOTE_REQUEST)).toHaveLength(6);
@@ -179,6 +174,7 @@ describe('retrying', () => {
     phone.network.failRequest(NOTE_REQUEST, 502, 6);
     const id = await enqueueNote(phone, caseId);
     await exhaustRetries(phone);
+    await waitUntilSynced(phone);
 
     fireTrigger(phone);
 
