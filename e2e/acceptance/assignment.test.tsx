@@ -11,6 +11,8 @@ import {
   putOnHoldInOffice,
 } from '../support/jest/team';
 
+const MEMBER_LABEL = /\d+ open/;
+
 /** Opens the Assign sheet of one unassigned case with a long-press. */
 async function openSingleAssignment(team) {
   const testCase = await createCase(team.supervisor, { ownerId: null });
@@ -29,7 +31,9 @@ describe('the Assign sheet', () => {
 
     const { app } = await openSingleAssignment(team);
 
-    const [first, second, third] = app.getAllByRole('radio');
+    const [first, second, third] = app.getAllByRole('radio', {
+      name: MEMBER_LABEL,
+    });
     expect(first).toHaveTextContent(/Priya Nair.*0 open/);
     expect(second).toHaveTextContent(/Omar Haddad \(you\).*1 open/);
     expect(third).toHaveTextContent(/Daniel Reid.*2 open · 2 overdue/);
@@ -51,7 +55,9 @@ describe('the Assign sheet', () => {
 
     await app.enterText('Search team', ' REID ');
 
-    expect(await app.findByRole('radio')).toHaveTextContent(/Daniel Reid/);
+    expect(
+      await app.findByRole('radio', { name: MEMBER_LABEL }),
+    ).toHaveTextContent(/Daniel Reid/);
   });
 
   it('marks the current owner, who cannot be chosen', async () => {

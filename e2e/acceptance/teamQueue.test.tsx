@@ -25,7 +25,7 @@ describe('listing', () => {
   it('opens on the unassigned cases, with their count', async () => {
     const { app } = await openSmallQueue();
 
-    expect(await app.findControl('Unassigned · 1')).toBeSelected();
+    expect(await app.findControl('Unassigned · 1')).toBeChecked();
     expect(listReferences(app)).toHaveLength(1);
   });
 
