@@ -44,6 +44,19 @@ describe('listSendableItems', () => {
     ).toEqual([]);
   });
 
+  it('includes an upload of the category that a rejected stage change lacks', () => {
+    const stageChange = {
+      ...createItem('stage', 'failed'),
+      missingCategories: ['Trade licence'],
+    };
+    const upload = {
+      ...createItem('upload'),
+      payload: { category: 'Trade licence' },
+    };
+
+    expect(listSendableItems([stageChange, upload])).toEqual([upload]);
+  });
+
   it('includes the items of other cases', () => {
     const item = createItem('stage', 'pending', 'second-case');
 

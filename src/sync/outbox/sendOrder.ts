@@ -1,13 +1,21 @@
 import type { OutboxItem } from '../../types/outbox';
 import { isStateChange, needsAttention } from './itemRules';
 
-/** A state change may rely on any earlier write, and an upload on the stage that allows it. */
+/**
+ * A state change may rely on any earlier write. An upload relies on the stage
+ * that allows it, unless that stage change was rejected for lack of the upload.
+ */
 function dependsOn(item: OutboxItem, earlierItem: OutboxItem): boolean {
-  return (
-    item.caseId === earlierItem.caseId &&
-    (isStateChange(item) ||
-      (item.kind === 'upload' && earlierItem.kind === 'stage'))
-  );
+  if (item.caseId !== earlierItem.caseId) {
+    return false;
+  }
+  if (item.kind === 'upload') {
+    return (
+      earlierItem.kind === 'stage' &&
+      !earlierItem.missingCategories?.includes(item.payload.category)
+    );
+  }
+  return isStateChange(item);
 }
 
 /** Returns, in creation order, the items that neither need attention nor depend on one that does. */
