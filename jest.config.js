@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
   'react-redux',
   'standard-navigation',
+  'tinybench',
   'uuid',
 ];
 
