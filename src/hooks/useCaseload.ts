@@ -11,7 +11,7 @@ import { useCachedCases } from './useCachedCases';
 import { useQueryView, type QueryView } from './useQueryView';
 import { useStageRules } from './useStageRules';
 
-type CaseloadResult = QueryView<CaseView[]> & {
+export type Caseload = QueryView<CaseView[]> & {
   /** True only if every case and the stage rules are on disk. */
   isSavedForOffline: boolean;
 };
@@ -20,7 +20,7 @@ type CaseloadResult = QueryView<CaseView[]> & {
  * Returns the user's open cases, unsorted, with unsent writes applied. A case
  * whose closure or reassignment is unsent stays until that is acknowledged.
  */
-export function useCaseload(): CaseloadResult {
+export function useCaseload(): Caseload {
   const session = useUserSession();
   const {
     data: pages,
@@ -54,9 +54,10 @@ export function useCaseload(): CaseloadResult {
     { isError, isFetching, dataUpdatedAt, refetch },
     pages || cases.length > 0 ? cases : undefined,
   );
-  return {
-    ...view,
-    isSavedForOffline:
-      pages !== undefined && stageRules.status === 'ready' && isCacheSaved,
-  };
+  const isSavedForOffline =
+    pages !== undefined && stageRules.status === 'ready' && isCacheSaved;
+  return useMemo(
+    () => ({ ...view, isSavedForOffline }),
+    [view, isSavedForOffline],
+  );
 }

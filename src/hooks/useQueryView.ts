@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useAppSelector, useIsOnline } from './storeHooks';
 
 /** What a screen needs to choose its state. Cached data is `ready` even if a refresh failed. */
@@ -26,16 +27,22 @@ export function useQueryView<Data>(
   const isOnline = useIsOnline();
   const offsetMs = useAppSelector(state => state.clock.offsetMs);
 
-  const common = {
-    updatedAt: dataUpdatedAt > 0 ? dataUpdatedAt + offsetMs : null,
-    isFetching,
-    refetch,
-  };
-  if (data !== undefined) {
-    return { ...common, status: 'ready', data };
-  }
-  if (!isOnline) {
-    return { ...common, status: 'offline', data: undefined };
-  }
-  return { ...common, status: isError ? 'error' : 'loading', data: undefined };
+  return useMemo(() => {
+    const common = {
+      updatedAt: dataUpdatedAt > 0 ? dataUpdatedAt + offsetMs : null,
+      isFetching,
+      refetch,
+    };
+    if (data !== undefined) {
+      return { ...common, status: 'ready', data };
+    }
+    if (!isOnline) {
+      return { ...common, status: 'offline', data: undefined };
+    }
+    return {
+      ...common,
+      status: isError ? 'error' : 'loading',
+      data: undefined,
+    };
+  }, [data, dataUpdatedAt, isError, isFetching, isOnline, offsetMs, refetch]);
 }

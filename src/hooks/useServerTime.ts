@@ -7,6 +7,13 @@ export function useServerTime(intervalMs: number = 60_000): number {
   const { clock, lifecycle } = useServices();
   const offsetMs = useAppSelector(state => state.clock.offsetMs);
   const [deviceTime, setDeviceTime] = useState(() => clock.getTime());
+  const [previousOffsetMs, setPreviousOffsetMs] = useState(offsetMs);
+
+  // A new offset means that the device's clock was changed.
+  if (offsetMs !== previousOffsetMs) {
+    setPreviousOffsetMs(offsetMs);
+    setDeviceTime(clock.getTime());
+  }
 
   useEffect(
     () => clock.startTimer(intervalMs, () => setDeviceTime(clock.getTime())),
@@ -16,8 +23,6 @@ export function useServerTime(intervalMs: number = 60_000): number {
     () => lifecycle.onChange(() => setDeviceTime(clock.getTime())),
     [clock, lifecycle],
   );
-  // A new offset means that the device's clock was changed.
-  useEffect(() => setDeviceTime(clock.getTime()), [clock, offsetMs]);
 
   return deviceTime + offsetMs;
 }

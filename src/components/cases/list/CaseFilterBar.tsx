@@ -1,21 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import type { CaseStatus } from '../../../types/api';
-import { SearchField, useIsCompactLayout } from '../../ui';
-import {
-  STAGE_APPEARANCE,
-  STAGES,
-  STATUS_APPEARANCE,
-  getStatusTile,
-} from '../caseAppearance';
-import { hasActiveFilters, type CaseFilters } from './caseFilters';
-import { DueDateFilter } from './DueDateFilter';
-import { MultiSelectFilter } from './MultiSelectFilter';
-import { SortControl } from './SortControl';
-
-const STATUSES = Object.keys(STATUS_APPEARANCE) as CaseStatus[];
+import { SearchField } from '../../ui';
+import { CaseFilterChips } from './CaseFilterChips';
+import type { CaseFilters } from './caseFilters';
 
 interface CaseFilterBarProps {
   filters: CaseFilters;
@@ -27,78 +16,30 @@ interface CaseFilterBarProps {
   children?: ReactNode;
 }
 
-export const CaseFilterBar = ({
-  filters,
-  now,
-  onChange,
-  isSearchHidden,
-  isSortHidden,
-  children,
-}: CaseFilterBarProps): ReactElement => {
-  const { t } = useTranslation();
-  const isCompactLayout = useIsCompactLayout();
-  const hasWideChips =
-    Boolean(children) || hasActiveFilters({ ...filters, search: '' });
+export const CaseFilterBar = memo(
+  ({
+    filters,
+    onChange,
+    isSearchHidden,
+    ...chipProps
+  }: CaseFilterBarProps): ReactElement => {
+    const { t } = useTranslation();
+    const { search, ...chipFilters } = filters;
 
-  return (
-    <View style={styles.bar}>
-      {!isSearchHidden && (
-        <SearchField
-          placeholder={t('caseList.search')}
-          value={filters.search}
-          onChangeText={search => onChange({ search })}
-        />
-      )}
-
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.controls}
-      >
-        {children}
-        <MultiSelectFilter
-          label={t('caseList.filters.stage')}
-          title={t('caseList.filters.stageTitle')}
-          options={STAGES.map(value => ({
-            value,
-            label: t(`common.stages.${value}`),
-            ...STAGE_APPEARANCE[value],
-          }))}
-          values={filters.stages}
-          onChange={stages => onChange({ stages })}
-        />
-        <MultiSelectFilter
-          label={t('caseList.filters.status')}
-          title={t('caseList.filters.statusTitle')}
-          options={STATUSES.map(value => ({
-            value,
-            label: t(`common.statuses.${value}`),
-            ...getStatusTile(value),
-          }))}
-          values={filters.statuses}
-          onChange={statuses => onChange({ statuses })}
-        />
-        <DueDateFilter
-          due={filters.due}
-          now={now}
-          onChange={due => onChange({ due })}
-        />
-        {!isSortHidden && (
-          <View style={styles.sort}>
-            <SortControl
-              sort={filters.sort}
-              isCompact={hasWideChips || isCompactLayout}
-              onChange={sort => onChange({ sort })}
-            />
-          </View>
+    return (
+      <View style={styles.bar}>
+        {!isSearchHidden && (
+          <SearchField
+            placeholder={t('caseList.search')}
+            value={search}
+            onChangeText={text => onChange({ search: text })}
+          />
         )}
-      </ScrollView>
-    </View>
-  );
-};
+        <CaseFilterChips {...chipFilters} {...chipProps} onChange={onChange} />
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   bar: {
@@ -106,13 +47,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  // The controls scroll to the screen's edges.
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  controls: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.lg,
-  },
-  sort: { flexGrow: 1, alignItems: 'flex-end' },
 });

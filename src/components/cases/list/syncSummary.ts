@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { QueryView } from '../../../hooks/useQueryView';
+import type { Caseload } from '../../../hooks/useCaseload';
 import { needsAttention } from '../../../sync/outbox/itemRules';
 import type { ColorName } from '../../../theme';
-import type { CaseView, OutboxItem } from '../../../types/outbox';
+import type { OutboxItem } from '../../../types/outbox';
 import { formatDateTime } from '../../../utils/formatDate';
 import type { IconName } from '../../ui';
-
-export type Caseload = QueryView<CaseView[]> & { isSavedForOffline: boolean };
 
 interface SyncState {
   caseload: Caseload;

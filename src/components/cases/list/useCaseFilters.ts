@@ -24,13 +24,16 @@ export function useCaseFilters(): CaseFilterState {
       setFilters(current => ({ ...current, ...changes })),
     [],
   );
+  const clearFilters = useCallback(
+    () => setFilters(({ sort }) => ({ ...DEFAULT_FILTERS, sort })),
+    [],
+  );
 
   return {
     filters,
     isFiltered: hasActiveFilters(filters),
     updateFilters,
-    clearFilters: () =>
-      setFilters(({ sort }) => ({ ...DEFAULT_FILTERS, sort })),
+    clearFilters,
   };
 }
 

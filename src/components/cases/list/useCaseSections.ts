@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useCaseList, type CaseListResult } from '../../../hooks/useCaseList';
 import type { Case } from '../../../types/api';
 import type { CaseFilters } from './caseFilters';
@@ -23,10 +23,8 @@ export function useCaseSections(
   filters: CaseFilters,
   now: number,
 ): CaseSections {
-  // Typed text is painted before the rows that it brings into view.
-  const deferredFilters = useDeferredValue(filters);
-  const { sort } = deferredFilters;
-  const params = useCaseListParams(deferredFilters, now);
+  const { sort } = filters;
+  const params = useCaseListParams(filters, now);
   const includesClosed = params.stage?.includes('Closed') ?? false;
   // Sorting by due date would list the most recently closed cases last.
   const serverList = useCaseList(
@@ -48,7 +46,7 @@ export function useCaseSections(
     [index, sort, now],
   );
   const sections = useMemo(() => {
-    const openSections = filterCaseSections(groups, deferredFilters, now);
+    const openSections = filterCaseSections(groups, filters, now);
     return closedCases
       ? appendClosedCases(
           openSections,
@@ -56,7 +54,7 @@ export function useCaseSections(
           closedCount ?? closedCases.length,
         )
       : openSections;
-  }, [groups, deferredFilters, now, closedCases, closedCount]);
+  }, [groups, filters, now, closedCases, closedCount]);
 
   return { sections, closedList };
 }
