@@ -1,4 +1,7 @@
-import { reloadCase } from '../../src/sync/cache/caseCache';
+import {
+  reloadCase,
+  storeAcknowledgedCase,
+} from '../../src/sync/cache/caseCache';
 import { refreshCache } from '../../src/sync/cache/refreshCache';
 import { createCase, crm, signInAs } from '../support';
 import { createSyncedPhone } from '../support/jest/syncedPhone';
@@ -51,6 +54,15 @@ describe('an acknowledged write', () => {
     response.release();
 
     expect(await app.findByText(/Whole team · \d/)).toHaveTextContent(/· 1$/);
+  });
+
+  it('reloads its case if another response has evicted it', async () => {
+    const { phone, caseId, testCase } = await createSyncedPhone();
+    await storeAcknowledgedCase(getSession(phone), caseId, null);
+
+    await storeAcknowledgedCase(getSession(phone), caseId, testCase);
+
+    expect(readCachedCase(phone, caseId)).toMatchObject({ id: caseId });
   });
 });
 

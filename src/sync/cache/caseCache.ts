@@ -56,10 +56,11 @@ export function storeCase(
 }
 
 export async function storeAcknowledgedCase(
-  queryClient: QueryClient,
+  context: SyncContext,
   caseId: string,
   received: CachedCase,
 ): Promise<void> {
+  const { queryClient } = context;
   const queryKey = queryKeys.case(caseId);
   await queryClient.cancelQueries({ queryKey });
   const cached = getCachedCase(queryClient, caseId);
@@ -67,7 +68,7 @@ export async function storeAcknowledgedCase(
     queryClient.setQueryData(queryKey, null);
   } else if (cached === null) {
     // The 404 may be newer or older than this response; only the server knows.
-    await queryClient.refetchQueries({ queryKey });
+    await reloadCase(context, caseId);
   } else if (!cached || isNewerCase(received, cached)) {
     queryClient.setQueryData(queryKey, received);
   }

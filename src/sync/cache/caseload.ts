@@ -4,6 +4,7 @@ import type { Case, CaseDetail } from '../../types/api';
 import type { SyncContext } from '../syncContext';
 import {
   getCachedCase,
+  isCaseQuery,
   isNewerCase,
   listCachedCases,
   reloadCase,
@@ -129,13 +130,15 @@ async function evictCases(
 ): Promise<void> {
   const { queryClient, store } = context;
   const itemsByCaseId = selectOutboxItemsByCaseId(store.getState());
+  const removableIds = new Set<unknown>(
+    cases.map(({ id }) => id).filter(id => !itemsByCaseId.has(id)),
+  );
+  queryClient.removeQueries({
+    type: 'inactive',
+    predicate: query =>
+      isCaseQuery(query) && removableIds.has(query.queryKey[1]),
+  });
   for (const { id } of cases) {
-    if (!itemsByCaseId.has(id)) {
-      queryClient.removeQueries({
-        queryKey: queryKeys.case(id),
-        type: 'inactive',
-      });
-    }
     if (getCachedCase(queryClient, id)) {
       await reloadCase(context, id);
     }

@@ -19,7 +19,7 @@ export async function acknowledgeItem(
   result: WriteResult,
 ): Promise<void> {
   const { queryClient, persister, store } = context;
-  await storeAcknowledgedCase(queryClient, item.caseId, result.case);
+  await storeAcknowledgedCase(context, item.caseId, result.case);
   if (isStateChange(item)) {
     await replaceListRows(queryClient, item.caseId, result.case);
   }
