@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedOut } from './sessionSlice';
 
-export interface Preferences {
+interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   isPushPromptDismissed: boolean;
 }

@@ -6,7 +6,7 @@ import type { CaseDetail, Role } from '../../../src/types/api';
 import { createTestPhone, type TestPhone } from '../phone/createTestPhone';
 import { deviceViews } from './deviceViews';
 
-export const serverUrl = String(process.env.TEST_SERVER_URL);
+const serverUrl = String(process.env.TEST_SERVER_URL);
 export const crm = createControlClient(String(process.env.TEST_CRM_URL));
 
 const phones: TestPhone[] = [];

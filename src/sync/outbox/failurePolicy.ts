@@ -10,7 +10,7 @@ const DEFAULT_RETRY_AFTER_MS = 30_000;
 
 export class MissingFileError extends Error {}
 
-export interface FailureOutcome {
+interface FailureOutcome {
   changes: ItemChanges;
   retryDelayMs?: number;
 }

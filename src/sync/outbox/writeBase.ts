@@ -7,7 +7,7 @@ import type {
 } from '../../types/outbox';
 import { isStateChange } from './itemRules';
 
-export function isSameState(first: CaseState, second: CaseState): boolean {
+function isSameState(first: CaseState, second: CaseState): boolean {
   return (
     first.stage === second.stage &&
     first.status === second.status &&

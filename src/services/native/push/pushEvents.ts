@@ -3,7 +3,7 @@ import type { PushService } from '../../push';
 
 type MessageListener = (message: PushMessage) => void;
 
-export interface PushEvents extends Pick<PushService, 'onMessage' | 'onOpen'> {
+interface PushEvents extends Pick<PushService, 'onMessage' | 'onOpen'> {
   emitMessage(messageJson: string): void;
   emitOpen(messageJson: string): void;
 }
