@@ -6,7 +6,6 @@ import { trackCardRenders } from '../support/jest/cardRenders';
 import { createSyncedPhone } from '../support/jest/syncedPhone';
 import {
   enqueueNote,
-  enqueueWrite,
   getSession,
   listOutboxItems,
   readCachedCase,
