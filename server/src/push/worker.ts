@@ -1,4 +1,4 @@
-import { addAbortListener } from 'node:events';
+import { addAbortListener, once } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
@@ -38,8 +38,13 @@ export async function runWorker({
   );
   const abortListener = addAbortListener(signal, stopRunner);
   try {
-    await runner.promise;
+    // After two failures to record results, `runner.promise` may never settle.
+    await Promise.race([
+      runner.promise,
+      once(runner.events, 'pool:fatalError'),
+    ]);
   } finally {
+    stopRunner();
     abortListener[Symbol.dispose]();
   }
 }

@@ -120,6 +120,32 @@ describe('job queue', () => {
 
     await expect.poll(stream.getReferences).toEqual(['A', 'B']);
   });
+
+  it('restarts the worker after it fails to record two results at once', async () => {
+    const client = await signInWithDevice();
+    const stream = await openStream(client);
+    const clearFault = await injectTableFault(
+      server,
+      `delete on ${JOB_TABLE}`,
+      'perform pg_sleep(20)',
+    );
+    const queryStalledBackends = selection =>
+      db.$client.query(
+        `select ${selection} from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'`,
+      );
+    for (const rowCount of [1, 2]) {
+      await publishEvent(client);
+      await expect
+        .poll(() => queryStalledBackends('pid'))
+        .toMatchObject({ rowCount });
+    }
+    await queryStalledBackends('pg_cancel_backend(pid)');
+    await clearFault();
+
+    await publishEvent(client);
+
+    await expect.poll(stream.getMessages).toHaveLength(3);
+  });
 });
 
 describe('database outage', () => {

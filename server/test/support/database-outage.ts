@@ -20,12 +20,16 @@ export function interruptDatabase(server: TestServer) {
   });
 }
 
-/** Makes `operation`, such as `insert on notices`, fail until the returned function is called or the test ends. */
-export async function injectTableFault({ app }: TestServer, operation: string) {
+/** Makes `operation`, such as `insert on notices`, run `faultStatement` until the returned function is called or the test ends. */
+export async function injectTableFault(
+  { app }: TestServer,
+  operation: string,
+  faultStatement = 'raise disk_full',
+) {
   const pool = app.db.$client;
   await pool.query(`
     create function raise_fault() returns trigger language plpgsql
-      as $$ begin raise disk_full; end $$;
+      as $$ begin ${faultStatement}; end $$;
     create trigger fault before ${operation}
       for each row execute function raise_fault()`);
   async function clearFault() {
