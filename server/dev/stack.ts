@@ -30,7 +30,7 @@ export interface DevStackOptions {
   logStream?: LogStream;
 }
 
-export interface DevStack extends ServerInstance {
+interface DevStack extends ServerInstance {
   crmUrl: string;
   identityUrl: string;
   fakeCrm: FakeCrm;

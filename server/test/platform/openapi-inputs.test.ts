@@ -101,16 +101,19 @@ it.each(listOperations(openApiDocument))(
     const client = await registerDevice(await server.signIn(role));
     const hasInput = operation.parameters || operation.requestBody;
     const statuses = [];
+    let knownValues = await createKnownValues(client);
 
     await fc.assert(
       fc.asyncProperty(fc.gen(), async generate => {
-        const knownValues = await createKnownValues(client);
         const request = generateRequest(generate, operation, knownValues);
         const status = await fetchStatus(request, client);
         statuses.push(status);
         expect(status).toBeLessThan(500);
+        if (status === 200 && operation.route.startsWith('POST /cases')) {
+          knownValues = await createKnownValues(client);
+        }
       }),
-      { seed: 500, numRuns: hasInput ? 100 : 1 },
+      { seed: 500, numRuns: hasInput ? 100 : 1, endOnFailure: true },
     );
 
     // Guards against generators whose requests all fail validation.
