@@ -1,4 +1,4 @@
-export interface PdfPage {
+interface PdfPage {
   issuer: string;
   heading: string;
   lines: string[];

@@ -9,7 +9,6 @@ import type { listCasesSchema } from './schemas.ts';
 
 type ListParameters = Static<typeof listCasesSchema.querystring>;
 
-/** Returns null if `ownerId` contradicts `scope`. */
 function resolveScope(
   { scope = 'mine', ownerId }: ListParameters,
   { id, role, teamId }: UserProfile,
@@ -24,21 +23,21 @@ function resolveScope(
   return { teamId, ownerId: ownerId?.toLowerCase() };
 }
 
-/** Returns null if the parameters contradict each other, so that no case can match. */
+/** Returns null if `ownerId` contradicts `scope`, so that no case can match. */
 export function buildCaseQuery(
   parameters: ListParameters,
   profile: UserProfile,
   now: Date,
 ): CaseQuery | null {
   const scope = resolveScope(parameters, profile);
+  if (scope === null) {
+    return null;
+  }
   const mayIncludeClosed =
     parameters.stage !== undefined && !parameters.overdue;
   const stages = (parameters.stage ?? STAGES).filter(
     stage => stage !== 'Closed' || mayIncludeClosed,
   );
-  if (scope === null || stages.length === 0) {
-    return null;
-  }
   return {
     ...scope,
     stages,

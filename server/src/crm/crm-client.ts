@@ -35,7 +35,7 @@ export interface CrmClient {
     documentId: string,
   ): Promise<StoredDocument | null>;
   listStageRules(accessToken: string): Promise<StageRule[]>;
-  /** Lists the enabled members who have a licensing role. */
+  /** Lists the enabled members who have a licensing role, in any order. */
   listTeamMembers(accessToken: string, query: TeamQuery): Promise<TeamMember[]>;
   getDashboard(
     accessToken: string,
@@ -78,6 +78,7 @@ export interface CaseQuery {
   ownerId?: string | null;
   /** Text as the user typed it, matched against reference, title, applicant and address. */
   search?: string;
+  /** An empty list matches no case. */
   stages: Stage[];
   statuses?: CaseStatus[];
   dueBefore?: Date;

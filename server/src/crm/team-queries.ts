@@ -71,7 +71,7 @@ function readWorkload(
 ): Pick<Dashboard, 'workload' | 'overdueCount'> {
   const [userRows = [], teamRoleRows = [], openRows = [], overdueRows = []] =
     results;
-  const members = userRows.flatMap(row => {
+  const workload = userRows.flatMap(row => {
     const { id, displayName, email, role } = readUser(row, teamRoleRows);
     if (role === null) {
       return [];
@@ -80,12 +80,7 @@ function readWorkload(
     const overdueCount = getGroupCount(overdueRows, OWNER_PROPERTY, id);
     return { id, displayName, email, role, openCount, overdueCount };
   });
-  return {
-    overdueCount: sumCounts(overdueRows),
-    workload: members.sort((left, right) =>
-      left.displayName.localeCompare(right.displayName, 'en'),
-    ),
-  };
+  return { overdueCount: sumCounts(overdueRows), workload };
 }
 
 function getGroupCount(

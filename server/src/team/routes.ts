@@ -14,7 +14,7 @@ function compareByLoad(first: TeamMember, second: TeamMember): number {
 }
 
 function compareByName(first: TeamMember, second: TeamMember): number {
-  return first.displayName.localeCompare(second.displayName);
+  return first.displayName.localeCompare(second.displayName, 'en');
 }
 
 export const teamRoutes: FastifyPluginAsyncTypebox = async app => {
