@@ -6,6 +6,8 @@ import {
 } from './case-filters.ts';
 import {
   CASE_SELECT,
+  DOCUMENT_SELECT,
+  ENTRY_SELECT,
   readCaseDetail,
   readStoredDocument,
 } from './case-rows.ts';
@@ -17,11 +19,13 @@ import { parseRows } from './responses.ts';
 import { isRow } from './row-values.ts';
 import type { WebApi } from './transport.ts';
 
+const { entries, documents } = CASE_TABLE.collections;
+
 const DETAIL_OPTIONS = {
   select: CASE_SELECT,
   expand: [
-    buildChildExpand(CASE_TABLE.collections.entries, ENTRY_TABLE),
-    buildChildExpand(CASE_TABLE.collections.documents, DOCUMENT_TABLE),
+    buildChildExpand(entries, ENTRY_TABLE, ENTRY_SELECT),
+    buildChildExpand(documents, DOCUMENT_TABLE, DOCUMENT_SELECT),
   ].join(','),
 };
 
@@ -80,7 +84,8 @@ export async function getDocument(
 function buildChildExpand(
   collection: string,
   table: typeof ENTRY_TABLE | typeof DOCUMENT_TABLE,
+  select: string,
 ): string {
   const { createdAt, sequence } = table.columns;
-  return `${collection}($select=${buildSelect(table)};$orderby=${createdAt} desc,${sequence} desc)`;
+  return `${collection}($select=${select};$orderby=${createdAt} desc,${sequence} desc)`;
 }

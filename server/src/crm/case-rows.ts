@@ -39,6 +39,19 @@ export const CASE_SELECT = buildSelect(CASE_TABLE, [
   getLookupProperty(CASE_TABLE.lookups.actor),
 ]);
 
+/** The columns of a `TimelineEntry`. */
+export const ENTRY_SELECT = buildSelect(ENTRY_TABLE, [
+  ENTRY_TABLE.columns.sequence,
+  ENTRY_TABLE.columns.previousOwnerId,
+  ENTRY_TABLE.columns.ownerId,
+]);
+
+/** The columns of a `CaseDocument`. */
+export const DOCUMENT_SELECT = buildSelect(DOCUMENT_TABLE, [
+  DOCUMENT_TABLE.columns.sequence,
+  DOCUMENT_TABLE.columns.sha256,
+]);
+
 export function readCase(row: Row): Case {
   const { columns } = CASE_TABLE;
   const ownerId = readNullableString(row, CASE_OWNING_USER.id);
