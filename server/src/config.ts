@@ -4,10 +4,12 @@ import { createStringEnum } from './http/schemas.ts';
 import { loadApnsConfig, type ApnsConfig } from './push/apns-config.ts';
 
 /** Tokens travel to these addresses, so plain HTTP is accepted on loopback only. */
-const SecureUrl = Type.String({
-  pattern:
-    '^(https://[^\\s/?#]+|http://(localhost|127\\.0\\.0\\.1)(:\\d+)?)(/[^\\s?#]*)?$',
-});
+const SECURE_ORIGIN =
+  '(https://[^\\s/?#]+|http://(localhost|127\\.0\\.0\\.1)(:\\d+)?)';
+
+const SecureOrigin = Type.String({ pattern: `^${SECURE_ORIGIN}/?$` });
+
+const SecureUrl = Type.String({ pattern: `^${SECURE_ORIGIN}(/[^\\s?#]*)?$` });
 
 const RequiredText = Type.String({ minLength: 1 });
 
@@ -21,7 +23,7 @@ const Environment = Type.Object({
   DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://' }),
   DATABASE_POOL_SIZE: Type.Integer({ minimum: 1, default: 10 }),
   DOCUMENT_DIRECTORY: RequiredText,
-  CRM_URL: SecureUrl,
+  CRM_URL: SecureOrigin,
   // A write makes two round trips, and the app times out after 20 s.
   CRM_TIMEOUT_MS: Type.Integer({ minimum: 1, default: 8000 }),
   CRM_WEBHOOK_SECRET: Type.String({ pattern: '^[!-~]{32,}$' }),

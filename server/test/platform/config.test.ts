@@ -16,6 +16,7 @@ it.each([
   ['PORT', '70000'],
   ['CRM_URL', 'http://crm.invalid'],
   ['CRM_URL', 'http://localhost.crm.invalid'],
+  ['CRM_URL', 'https://crm.invalid/api/data/v9.2'],
   ['PUBLIC_URL', 'placard.invalid'],
   ['CRM_WEBHOOK_SECRET', 'short'],
   ['OIDC_SCOPE', 'profile'],
