@@ -16,6 +16,7 @@ import {
 } from './schemas.ts';
 import {
   deleteStaleTempFiles,
+  FILE_BUFFER_BYTES,
   getContentPath,
   storeTempFile,
   withTempPath,
@@ -86,7 +87,9 @@ export const documentRoutes: FastifyPluginAsyncTypebox = async app => {
       const { size } = await stat(contentPath);
       return reply
         .headers({ ...getDownloadHeaders(document), 'content-length': size })
-        .send(createReadStream(contentPath));
+        .send(
+          createReadStream(contentPath, { highWaterMark: FILE_BUFFER_BYTES }),
+        );
     },
   );
 };

@@ -8,9 +8,9 @@ import {
   rename,
   rm,
   stat,
-  writeFile,
 } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import Value from 'typebox/value';
 import { DAY_MS } from '../cases/dates.ts';
 import type { StoredDocument } from '../crm/crm-client.ts';
@@ -21,6 +21,9 @@ const SHA256_PATTERN = /^[0-9a-f]{64}$/i;
 
 /** Inside the document directory, because `rename` is atomic only within one file system. */
 const TEMP_DIRECTORY_NAME = 'tmp';
+
+/** Larger than the default, because each file read or write is a round trip to the thread pool. */
+export const FILE_BUFFER_BYTES = 512 * 1024;
 
 type ContentKey = Pick<StoredDocument, 'caseId' | 'sha256'>;
 
@@ -103,7 +106,12 @@ export async function writeTempFile(
       yield chunk;
     }
   }
-  await writeFile(tempPath, digestChunks(), { flush: true });
+  // Opened first, so that the file cannot appear after the clean-up of a failed upload.
+  const file = await open(tempPath, 'w');
+  await pipeline(
+    digestChunks(),
+    file.createWriteStream({ flush: true, highWaterMark: FILE_BUFFER_BYTES }),
+  );
   return { sizeBytes, sha256: hash.digest('hex') };
 }
 
