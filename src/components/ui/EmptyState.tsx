@@ -34,7 +34,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
+    paddingTop: spacing.xl,
+    // Keeps the action above a toast on a small phone.
+    paddingBottom: 96,
   },
   action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.lg },
 });
