@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import {
   createCase,
   createPhone,
@@ -139,7 +140,10 @@ describe('case actions', () => {
     await app.press(/^Priya Nair/);
     await app.press('Assign to Priya Nair');
 
-    expect(await app.findByText('Assigned to Priya Nair')).toBeOnTheScreen();
+    // The acknowledgement remounts the row, so the query and the assertion share one tick.
+    await waitFor(() =>
+      expect(app.getByText('Assigned to Priya Nair')).toBeOnTheScreen(),
+    );
   });
 
   it('offers only Documents on a closed case', async () => {

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { crm, openNewCase, pressTwice, waitForTimeline } from '../support';
 
 const COMMENT = 'Comment (optional)';
@@ -90,7 +91,10 @@ describe('Change stage', () => {
     await app.enterText(COMMENT, ' Fee received.\n');
     await app.press('Move to Review');
 
-    expect(await app.findByText('Intake → Review')).toBeOnTheScreen();
+    // The acknowledgement remounts the row, so the query and the assertion share one tick.
+    await waitFor(() =>
+      expect(app.getByText('Intake → Review')).toBeOnTheScreen(),
+    );
     expect(await waitForTimeline(testCase.id)).toMatchObject({
       stage: 'Review',
       timeline: [{ kind: 'stage', text: 'Fee received.', actorId: user.id }],
